@@ -1,0 +1,21 @@
+import type { AppEntry } from '@/domain/apps';
+import type { Services } from '@/services/Services';
+
+import { FakeBackupFiles } from './FakeBackupFiles';
+import { FakeHomeFolders } from './FakeHomeFolders';
+import { FakeStorage } from './FakeStorage';
+
+export interface FakeServices extends Services {
+  homeFolders: FakeHomeFolders;
+  storage: FakeStorage;
+  backupFiles: FakeBackupFiles;
+}
+
+export function createFakeServices(apps: AppEntry[]): FakeServices {
+  return {
+    homeFolders: new FakeHomeFolders(apps),
+    storage: new FakeStorage(),
+    backupFiles: new FakeBackupFiles(),
+    createId: () => crypto.randomUUID(),
+  };
+}

@@ -1,0 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '../Services';
+import { deviceBackupFiles } from './deviceBackupFiles';
+import { deviceHomeFolders } from './deviceHomeFolders';
+
+export const deviceServices: Services = {
+  homeFolders: deviceHomeFolders,
+  storage: AsyncStorage,
+  backupFiles: deviceBackupFiles,
+  createId: randomUUID,
+};

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { MAX_APP_COUNT } from './folder';
-import { MAX_NAME_LENGTH } from './names';
+import { MAX_NAME_LENGTH, nameSchema } from './names';
 
 export type BackupError =
   | { code: 'tooLarge' | 'notUtf8' | 'notJson' | 'wrongFormat' | 'newerVersion' }
@@ -16,7 +16,7 @@ export type BackupError =
 
 type InvalidFieldError = Extract<BackupError, { code: 'invalidField' }>;
 
-const namedItemSchema = v.object({ name: v.pipe(v.string(), v.trim(), v.nonEmpty()) });
+const namedItemSchema = v.object({ name: v.pipe(nameSchema, v.nonEmpty()) });
 
 function getIssueReason(
   issue: v.BaseIssue<unknown>,
@@ -41,7 +41,7 @@ export function convertIssueToBackupError(issue: v.BaseIssue<unknown>): InvalidF
   const item = {
     kind: collectionSegment?.key === 'folders' ? ('folder' as const) : ('template' as const),
     index: itemSegment.key,
-    name: namedItem.success && reason !== 'nameTooLong' ? namedItem.output.name : null,
+    name: namedItem.success ? namedItem.output.name : null,
   };
   return { code: 'invalidField', item, field, reason };
 }

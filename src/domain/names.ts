@@ -6,14 +6,21 @@ export function countCodePoints(text: string): number {
   return [...text].length;
 }
 
-/** Accepts the empty name, which `createDefaultName` replaces before a write. */
+/** Yields one line of text. Accepts the empty name, which `fillEmptyNames` replaces. */
 export const nameSchema = v.pipe(
   v.string(),
+  v.transform((name) => name.replace(/\p{Control}+/gu, ' ')),
   v.trim(),
   v.check((name) => countCodePoints(name) <= MAX_NAME_LENGTH),
 );
 
 export type NamePrefix = 'Folder' | 'Template';
+
+function findUnusedNumber(prefix: string, usedNames: Set<string>, firstNumber: number): number {
+  let number = firstNumber;
+  while (usedNames.has(`${prefix} ${number}`)) number += 1;
+  return number;
+}
 
 /** Returns "`prefix` N" with the smallest N, from `firstNumber` on, that `usedNames` lacks. */
 export function createNumberedName(
@@ -21,9 +28,7 @@ export function createNumberedName(
   usedNames: Set<string>,
   firstNumber: number,
 ): string {
-  let number = firstNumber;
-  while (usedNames.has(`${prefix} ${number}`)) number += 1;
-  return `${prefix} ${number}`;
+  return `${prefix} ${findUnusedNumber(prefix, usedNames, firstNumber)}`;
 }
 
 export function createDefaultName(prefix: NamePrefix, items: { name: string }[]): string {
@@ -36,11 +41,11 @@ export function fillEmptyNames<Item extends { name: string }>(
   items: Item[],
 ): Item[] {
   const usedNames = new Set(items.map((item) => item.name));
+  let number = 0;
   return items.map((item) => {
     if (item.name !== '') return item;
-    const name = createNumberedName(prefix, usedNames, 1);
-    usedNames.add(name);
-    return { ...item, name };
+    number = findUnusedNumber(prefix, usedNames, number + 1);
+    return { ...item, name: `${prefix} ${number}` };
   });
 }
 

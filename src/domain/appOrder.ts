@@ -1,3 +1,5 @@
+const LEADING_INVISIBLE_PATTERN = /^[\s\p{Format}]+/u;
+
 /** Sorts by label in the order of `locale` (the device's by default), with numbers by value. */
 export function sortByLabel<Item extends { label: string }>(
   items: Item[],
@@ -5,7 +7,7 @@ export function sortByLabel<Item extends { label: string }>(
 ): Item[] {
   const { compare } = new Intl.Collator(locale, { numeric: true });
   return items
-    .map((item) => ({ item, sortKey: item.label.trim() }))
+    .map((item) => ({ item, sortKey: item.label.replace(LEADING_INVISIBLE_PATTERN, '') }))
     .sort((first, second) => compare(first.sortKey, second.sortKey))
     .map(({ item }) => item);
 }

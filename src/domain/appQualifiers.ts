@@ -1,25 +1,28 @@
 import { getActivityName, getPackageName, type AppEntry } from './apps';
+import { normalizeSearchText } from './searchText';
 
-function countValues(values: string[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return counts;
+function createQualifier(key: string, sameLabelKeys: string[]): string {
+  const packageName = getPackageName(key);
+  const isPackageShared = sameLabelKeys.some(
+    (otherKey) => otherKey !== key && getPackageName(otherKey) === packageName,
+  );
+  if (!isPackageShared) return packageName;
+  return `${getActivityName(key).replace(`${packageName}.`, '')} · ${packageName}`;
 }
 
 /**
- * Maps the key of each app that shares its label to a text that identifies it: the package name,
- * preceded by the activity's class name when the package is shared too.
+ * Maps the key of each app that shares its normalized label to a text that identifies it: the
+ * package name, preceded by the activity's class name when the package is shared too.
  */
 export function createAppQualifiers(apps: AppEntry[]): Map<string, string> {
-  const labelCounts = countValues(apps.map((app) => app.label.trim()));
-  const ambiguousApps = apps.filter((app) => labelCounts.get(app.label.trim()) !== 1);
-  const packageCounts = countValues(ambiguousApps.map((app) => getPackageName(app.key)));
+  const keysByLabel = new Map<string, string[]>();
+  for (const { key, label } of apps) {
+    const normalizedLabel = normalizeSearchText(label);
+    keysByLabel.set(normalizedLabel, [...(keysByLabel.get(normalizedLabel) ?? []), key]);
+  }
   return new Map(
-    ambiguousApps.map(({ key }) => {
-      const packageName = getPackageName(key);
-      if (packageCounts.get(packageName) === 1) return [key, packageName];
-      const className = getActivityName(key).replace(`${packageName}.`, '');
-      return [key, `${className} · ${packageName}`];
-    }),
+    [...keysByLabel.values()]
+      .filter((keys) => keys.length > 1)
+      .flatMap((keys) => keys.map((key) => [key, createQualifier(key, keys)] as const)),
   );
 }

@@ -1,8 +1,9 @@
 import type { AppEntry } from './apps';
 import { normalizeSearchText } from './searchText';
 
-/** ASCII, general and CJK punctuation, the middle dot, and the space. */
-const WORD_SEPARATOR_PATTERN = /[ -/:-@[-`{-~\u00B7\u2000-\u206F\u3000-\u3003\u3008-\u3011\u30FB]/g;
+/** ASCII, Latin-1, general and CJK punctuation, and the space. */
+const WORD_SEPARATOR_PATTERN =
+  /[ -/:-@[-`{-~\u00A1-\u00BF\u2000-\u206F\u3000-\u3003\u3008-\u3011\u30FB]/g;
 
 interface SearchEntry {
   app: AppEntry;

@@ -13,27 +13,35 @@ export interface TemplateActions {
   deleteTemplate(templateId: string): Promise<void>;
 }
 
+function upsertTemplates(templates: Template[], inputs: unknown[]): Template[] {
+  const validTemplates = inputs.map((input) => v.parse(templateSchema, input));
+  return fillEmptyNames('Template', upsertById(templates, validTemplates));
+}
+
 export function createTemplateActions(
   { updateData }: Persistence,
   createId: () => string,
 ): TemplateActions {
-  const saveTemplate = (input: unknown): Promise<void> =>
-    updateData(({ templates }) => {
-      const template = v.parse(templateSchema, input);
-      return { templates: fillEmptyNames('Template', upsertById(templates, [template])) };
-    });
-
   return {
     createTemplate: ({ name, appIds, styleJson }, kind) =>
-      saveTemplate({
-        id: createId(),
-        name,
-        kind,
-        style: styleJson,
-        appIds: kind === 'full' ? appIds : null,
-        createdAt: Date.now(),
+      updateData(({ templates }) => {
+        const input = {
+          id: createId(),
+          name,
+          kind,
+          style: styleJson,
+          appIds: kind === 'full' ? appIds : null,
+          createdAt: Date.now(),
+        };
+        return { templates: upsertTemplates(templates, [input]) };
       }),
-    renameTemplate: (template, name) => saveTemplate({ ...template, name }),
+    renameTemplate: ({ id }, name) =>
+      updateData(({ templates }) => {
+        const renamedTemplates = templates
+          .filter((template) => template.id === id)
+          .map((template) => ({ ...template, name }));
+        return { templates: upsertTemplates(templates, renamedTemplates) };
+      }),
     deleteTemplate: (templateId) =>
       updateData(({ templates }) => ({
         templates: templates.filter((template) => template.id !== templateId),

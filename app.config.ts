@@ -21,9 +21,15 @@ const config: ExpoConfig = {
   platforms: ['android'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   android: {
     package: variant.packageName,
     versionCode: 1,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      backgroundImage: './assets/icon-background.png',
+      monochromeImage: './assets/icon-monochrome.png',
+    },
     allowBackup: false,
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -34,12 +40,24 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    ['expo-dev-client', { addGeneratedScheme: variantName === 'development' }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: '#FDF8FF',
+        dark: { image: './assets/splash.png', backgroundColor: '#141316' },
+      },
+    ],
     [
       'expo-build-properties',
       {
         android: { enableMinifyInReleaseBuilds: true, enableShrinkResourcesInReleaseBuilds: true },
       },
     ],
+    './plugins/withOfflinePrivacy.ts',
+    './plugins/withWidgetBackground.ts',
   ],
 };
 

@@ -7,6 +7,7 @@ const globals = require('globals');
 const LAYERS = [
   'roots',
   'app',
+  'navigation',
   'screens',
   'components',
   'store',

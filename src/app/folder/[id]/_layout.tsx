@@ -1,0 +1,23 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { parseDraftSource, type FolderRouteParams } from '@/navigation/folderHrefs';
+import { UnsavedChangesGuard } from '@/navigation/UnsavedChangesGuard';
+import { useGoBack } from '@/navigation/useGoBack';
+import { useStackOptions } from '@/navigation/useStackOptions';
+import { DraftProvider } from '@/screens/draft/DraftProvider';
+
+/** Puts the editor beneath a picker that is opened directly. */
+export const unstable_settings = { anchor: 'index' };
+
+export default function FolderLayout(): ReactElement {
+  const params = useLocalSearchParams<FolderRouteParams>();
+  const stackOptions = useStackOptions();
+  const goBack = useGoBack();
+  return (
+    <DraftProvider source={parseDraftSource(params)} onClose={goBack}>
+      <Stack screenOptions={stackOptions} />
+      <UnsavedChangesGuard />
+    </DraftProvider>
+  );
+}

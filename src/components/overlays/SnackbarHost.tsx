@@ -1,0 +1,96 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import { Portal, Snackbar } from 'react-native-paper';
+
+import {
+  BOTTOM_BAR_HEIGHT,
+  MAX_CONTENT_WIDTH,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+} from '@/constants/tokens';
+
+const DURATION_MS = 6000;
+
+export interface SnackbarContent {
+  message: string;
+  action?: { label: string; onPress?: () => void };
+  /** Keeps the snackbar until its action is pressed or another snackbar replaces it. */
+  isPersistent?: boolean;
+}
+
+/** Replaces the current snackbar, and returns a function that dismisses the new one. */
+type ShowSnackbar = (content: SnackbarContent) => () => void;
+
+const ShowSnackbarContext = createContext<ShowSnackbar | null>(null);
+const SnackbarHeightContext = createContext(0);
+
+let nextSnackbarId = 1;
+
+/** Shows one snackbar at a time, above the bottom bar and above sheets and dialogs. */
+export function SnackbarHost({ children }: { children: ReactNode }): ReactElement {
+  const [snackbar, setSnackbar] = useState<(SnackbarContent & { id: number }) | null>(null);
+  const [height, setHeight] = useState(0);
+
+  const dismissSnackbar = useCallback((id: number) => {
+    setSnackbar((current) => (current?.id === id ? null : current));
+  }, []);
+  const showSnackbar: ShowSnackbar = useCallback(
+    (content) => {
+      const id = nextSnackbarId++;
+      setSnackbar({ ...content, id });
+      return () => dismissSnackbar(id);
+    },
+    [dismissSnackbar],
+  );
+
+  return (
+    <ShowSnackbarContext value={showSnackbar}>
+      <SnackbarHeightContext value={snackbar ? height + SPACING.sm : 0}>
+        <Portal.Host>{children}</Portal.Host>
+      </SnackbarHeightContext>
+      {snackbar && (
+        <Snackbar
+          key={snackbar.id}
+          visible
+          duration={snackbar.isPersistent ? Infinity : DURATION_MS}
+          action={snackbar.action && { ...snackbar.action, contentStyle: styles.action }}
+          onDismiss={() => dismissSnackbar(snackbar.id)}
+          onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+          wrapperStyle={styles.wrapper}
+          style={styles.snackbar}
+        >
+          {snackbar.message}
+        </Snackbar>
+      )}
+    </ShowSnackbarContext>
+  );
+}
+
+export function useShowSnackbar(): ShowSnackbar {
+  const showSnackbar = useContext(ShowSnackbarContext);
+  if (!showSnackbar) throw new Error('useShowSnackbar requires a SnackbarHost.');
+  return showSnackbar;
+}
+
+/** Returns the height that a floating button must clear; 0 without a snackbar. */
+export function useSnackbarHeight(): number {
+  return useContext(SnackbarHeightContext);
+}
+
+const styles = StyleSheet.create({
+  wrapper: {
+    bottom: BOTTOM_BAR_HEIGHT,
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+  },
+  snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.md },
+  action: { minHeight: MIN_TARGET_SIZE },
+});

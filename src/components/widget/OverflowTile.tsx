@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS } from '@/constants/tokens';
+import type { AppEntry } from '@/domain/apps';
+import { getContrastColor, type LabelAppearance } from '@/domain/colors';
+import type { IconShape } from '@/domain/style';
+
+import { AppIcon } from './AppIcon';
+import { ShapeFill } from './ShapeFill';
+import { WidgetText } from './WidgetText';
+
+export const TILE_OPACITY = 0.18;
+const MIN_MINIATURE_TILE_SIZE = 40;
+
+// Fractions of the tile size. The native widget draws the same geometry.
+const MINIATURE_SIZE = 0.34;
+const MINIATURE_OFFSETS = [
+  { top: 0.13, start: 0.13 },
+  { top: 0.13, start: 0.53 },
+  { top: 0.53, start: 0.13 },
+];
+const BADGE = { size: 0.4, inset: 0.04, padding: 0.06, fontSize: 0.28 };
+
+interface OverflowTileProps {
+  /** The apps without a cell. */
+  apps: AppEntry[];
+  size: number;
+  shape: IconShape;
+  appearance: LabelAppearance;
+}
+
+function Miniatures({ apps, size, shape }: OverflowTileProps): ReactElement[] {
+  return MINIATURE_OFFSETS.slice(0, apps.length).map(({ top, start }, index) => (
+    <View key={index} style={[styles.overlay, { top: top * size, start: start * size }]}>
+      <AppIcon app={apps[index] ?? null} size={MINIATURE_SIZE * size} shape={shape} />
+    </View>
+  ));
+}
+
+function CountBadge({ apps, size, appearance }: OverflowTileProps): ReactElement {
+  const badgeStyle = {
+    end: BADGE.inset * size,
+    bottom: BADGE.inset * size,
+    height: BADGE.size * size,
+    minWidth: BADGE.size * size,
+    paddingHorizontal: BADGE.padding * size,
+    backgroundColor: appearance.labelColor,
+  };
+  return (
+    <View style={[styles.overlay, styles.centered, styles.badge, badgeStyle]}>
+      <WidgetText
+        appearance={{ labelColor: getContrastColor(appearance.labelColor), hasLabelShadow: false }}
+        style={[styles.count, { fontSize: BADGE.fontSize * size }]}
+      >
+        {`+${apps.length}`}
+      </WidgetText>
+    </View>
+  );
+}
+
+/** The "+N" tile. */
+export function OverflowTile(props: OverflowTileProps): ReactElement {
+  const { apps, size, shape, appearance } = props;
+  return (
+    <View>
+      <ShapeFill shape={shape} size={size} color={appearance.labelColor} opacity={TILE_OPACITY} />
+      {size >= MIN_MINIATURE_TILE_SIZE ? (
+        <>
+          <Miniatures {...props} />
+          <CountBadge {...props} />
+        </>
+      ) : (
+        <View style={[StyleSheet.absoluteFill, styles.centered]}>
+          <WidgetText
+            appearance={appearance}
+            style={[styles.count, { fontSize: (apps.length < 100 ? 0.4 : 0.32) * size }]}
+          >
+            {`+${apps.length}`}
+          </WidgetText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute' },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  badge: { borderRadius: RADIUS.pill },
+  count: { fontWeight: '700', includeFontPadding: false, direction: 'ltr' },
+});

@@ -1,0 +1,47 @@
+import { clamp } from 'es-toolkit/math/clamp';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/tokens';
+
+import { EditorPreview } from './preview/EditorPreview';
+
+const MIN_CONTROLS_HEIGHT = 330;
+const MIN_PREVIEW_HEIGHT = 56;
+const MAX_PREVIEW_HEIGHT = 252;
+const LANDSCAPE_PREVIEW_SHARE = 0.42;
+
+/**
+ * Puts the preview above the controls, or beside them in landscape. The preview gives up its
+ * height first, on a short screen and when the keyboard opens.
+ */
+export function EditorBody({ children }: { children: ReactNode }): ReactElement {
+  const window = useWindowDimensions();
+  const [size, setSize] = useState({ width: window.width, height: window.height });
+  const isLandscape = window.width > window.height && window.width > MAX_CONTENT_WIDTH;
+
+  const previewSize = isLandscape
+    ? { width: size.width * LANDSCAPE_PREVIEW_SHARE, height: size.height - SPACING.md }
+    : {
+        width: size.width - 2 * SPACING.lg,
+        height: clamp(size.height - MIN_CONTROLS_HEIGHT, MIN_PREVIEW_HEIGHT, MAX_PREVIEW_HEIGHT),
+      };
+
+  return (
+    <View
+      style={[styles.fill, isLandscape && styles.row]}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      <View style={styles.preview}>
+        <EditorPreview {...previewSize} />
+      </View>
+      <View style={styles.fill}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  preview: { paddingStart: SPACING.lg, paddingBottom: SPACING.md },
+});

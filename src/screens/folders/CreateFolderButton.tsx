@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { FAB } from 'react-native-paper';
+
+import { useSnackbarHeight } from '@/components/overlays/SnackbarHost';
+import { RADIUS, SPACING } from '@/constants/tokens';
+
+/** The space that a list leaves below its last row, so that the button covers nothing. */
+export const CREATE_BUTTON_CLEARANCE = 88;
+
+export function CreateFolderButton({ onPress }: { onPress: () => void }): ReactElement {
+  const bottom = SPACING.lg + useSnackbarHeight();
+  return <FAB icon="plus" label="Create" onPress={onPress} style={[styles.button, { bottom }]} />;
+}
+
+const styles = StyleSheet.create({
+  button: { position: 'absolute', end: SPACING.lg, borderRadius: RADIUS.card },
+});

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+
+import { ActionRow } from '@/components/controls/ActionRow';
+import { BottomSheet } from '@/components/overlays/BottomSheet';
+import { Dialog } from '@/components/overlays/Dialog';
+import { useShowSnackbar } from '@/components/overlays/SnackbarHost';
+import type { Folder } from '@/domain/folder';
+import { formatCount } from '@/domain/formatCount';
+import { createDuplicateName } from '@/domain/names';
+import { countBoundWidgets } from '@/domain/widgetBinding';
+import { useAppActions, useAppStore } from '@/store/useAppStore';
+
+import { useRequestPin } from '../pinning/PinProvider';
+import { useExclusiveAction } from '../shared/useExclusiveAction';
+
+interface FolderActionsSheetProps {
+  folder: Folder;
+  onClose: () => void;
+}
+
+export function FolderActionsSheet({ folder, onClose }: FolderActionsSheetProps): ReactElement {
+  const widgetCount = useAppStore((state) => countBoundWidgets(state.bindings, folder.id));
+  const actions = useAppActions();
+  const requestPin = useRequestPin();
+  const showSnackbar = useShowSnackbar();
+  const runAction = useExclusiveAction();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  const pinFolder = (): void => {
+    onClose();
+    void requestPin(folder.id);
+  };
+  const duplicateFolder = (): Promise<void> =>
+    runAction(async () => {
+      await actions.duplicateFolder(folder);
+      onClose();
+      showSnackbar({ message: `Created “${createDuplicateName(folder.name)}”` });
+    });
+  const deleteFolder = (): Promise<void> =>
+    runAction(async () => {
+      await actions.deleteFolder(folder.id);
+      onClose();
+    });
+
+  if (isConfirmingDeletion) {
+    const widgetText =
+      widgetCount > 0 ? ` ${formatCount(widgetCount, 'widget')} will need a new folder.` : '';
+    return (
+      <Dialog
+        title={`Delete “${folder.name}”?`}
+        message={`Its apps stay on your phone.${widgetText}`}
+        confirmButton={{ label: 'Delete', variant: 'destructive', onPress: deleteFolder }}
+        onDismiss={onClose}
+      />
+    );
+  }
+  return (
+    <BottomSheet title={folder.name} onDismiss={onClose}>
+      <ActionRow leading="home-plus-outline" title="Place on home screen" onPress={pinFolder} />
+      <ActionRow leading="content-copy" title="Duplicate" onPress={duplicateFolder} />
+      <ActionRow
+        leading="trash-can-outline"
+        title="Delete"
+        isDestructive
+        onPress={() => setIsConfirmingDeletion(true)}
+      />
+    </BottomSheet>
+  );
+}

@@ -9,13 +9,17 @@ import type {
 export class FakeBackupFiles implements BackupFileService {
   readonly sharedFiles: ExportFile[] = [];
   readonly savedFiles: ExportFile[] = [];
+  lastExportedText = '';
   isSharingAvailable = true;
   /** Null simulates a cancelled picker. */
   pickedFile: PickedFile | null = null;
 
-  setPickedText(text: string): void {
-    const bytes = new TextEncoder().encode(text);
+  setPickedBytes(bytes: Uint8Array): void {
     this.pickedFile = { byteCount: bytes.length, readBytes: async () => bytes };
+  }
+
+  setPickedText(text: string): void {
+    this.setPickedBytes(new TextEncoder().encode(text));
   }
 
   async shareFile(file: ExportFile): Promise<ShareResult> {
@@ -23,11 +27,13 @@ export class FakeBackupFiles implements BackupFileService {
       return { status: 'unavailable', path: `file:///data/user/0/foldlet/cache/${file.name}` };
     }
     this.sharedFiles.push(file);
+    this.lastExportedText = file.text;
     return { status: 'shared' };
   }
 
   async saveFile(file: ExportFile): Promise<'saved' | 'cancelled'> {
     this.savedFiles.push(file);
+    this.lastExportedText = file.text;
     return 'saved';
   }
 

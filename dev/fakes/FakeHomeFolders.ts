@@ -36,6 +36,8 @@ export class FakeHomeFolders implements HomeFolders {
   }));
   readonly pinRequests: string[] = [];
   pinBehavior: PinBehavior = 'accept';
+  /** Leaves `listLaunchableApps` pending, to show loading states. */
+  blocksAppQueries = false;
   failsLaunches = false;
   failsPushes = false;
   appQueryCount = 0;
@@ -51,6 +53,7 @@ export class FakeHomeFolders implements HomeFolders {
 
   async listLaunchableApps(): Promise<AppEntry[]> {
     this.appQueryCount += 1;
+    if (this.blocksAppQueries) return new Promise(() => {});
     const { apps } = this.device.getState();
     for (const app of apps) this.knownLabels.set(app.key, app.label);
     return apps;

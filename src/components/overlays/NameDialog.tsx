@@ -46,7 +46,7 @@ export function NameDialog({
           mode="outlined"
           label="Name"
           accessibilityLabel="Name"
-          defaultValue={initialName}
+          value={text}
           onChangeText={setText}
           onSubmitEditing={confirmName}
           error={isTooLong}

@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute' },
   centered: { alignItems: 'center', justifyContent: 'center' },
   badge: { borderRadius: RADIUS.pill },
-  count: { fontWeight: '700', includeFontPadding: false, direction: 'ltr' },
+  count: { fontWeight: '700', includeFontPadding: false },
 });

@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit/math/clamp';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/tokens';
 
@@ -17,20 +18,25 @@ const LANDSCAPE_PREVIEW_SHARE = 0.42;
  */
 export function EditorBody({ children }: { children: ReactNode }): ReactElement {
   const window = useWindowDimensions();
-  const [size, setSize] = useState({ width: window.width, height: window.height });
+  const insets = useSafeAreaInsets();
+  const width = window.width - insets.left - insets.right;
+  const [height, setHeight] = useState(window.height);
   const isLandscape = window.width > window.height && window.width > MAX_CONTENT_WIDTH;
 
   const previewSize = isLandscape
-    ? { width: size.width * LANDSCAPE_PREVIEW_SHARE, height: size.height - SPACING.md }
+    ? {
+        width: width * LANDSCAPE_PREVIEW_SHARE,
+        height: Math.max(height - SPACING.md, MIN_PREVIEW_HEIGHT),
+      }
     : {
-        width: size.width - 2 * SPACING.lg,
-        height: clamp(size.height - MIN_CONTROLS_HEIGHT, MIN_PREVIEW_HEIGHT, MAX_PREVIEW_HEIGHT),
+        width: width - 2 * SPACING.lg,
+        height: clamp(height - MIN_CONTROLS_HEIGHT, MIN_PREVIEW_HEIGHT, MAX_PREVIEW_HEIGHT),
       };
 
   return (
     <View
       style={[styles.fill, isLandscape && styles.row]}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <View style={styles.preview}>
         <EditorPreview {...previewSize} />

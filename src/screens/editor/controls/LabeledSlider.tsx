@@ -6,7 +6,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/tokens';
 import { clampInteger, type IntegerRange } from '@/domain/style';
 
-import { GradientTrack } from './GradientTrack';
+import { FillTrack, GradientTrack } from './SliderTrack';
 
 interface LabeledSliderProps {
   label: string;
@@ -41,7 +41,11 @@ export function LabeledSlider({
         </Text>
       </View>
       <View style={styles.track}>
-        {trackColors && <GradientTrack colors={trackColors} />}
+        {trackColors ? (
+          <GradientTrack colors={trackColors} />
+        ) : (
+          <FillTrack fraction={(value - range.min) / (range.max - range.min)} />
+        )}
         <Slider
           accessibilityLabel={label}
           accessibilityValue={{ text: valueText }}
@@ -52,8 +56,8 @@ export function LabeledSlider({
           onValueChange={(nextValue) => onChange(clampInteger(nextValue, range))}
           thumbSize={20}
           thumbTintColor={trackColors ? colors.onSurface : colors.primary}
-          minimumTrackTintColor={trackColors ? 'transparent' : colors.primary}
-          maximumTrackTintColor={trackColors ? 'transparent' : colors.outline}
+          minimumTrackTintColor="transparent"
+          maximumTrackTintColor="transparent"
           style={styles.slider}
         />
       </View>
@@ -64,6 +68,6 @@ export function LabeledSlider({
 const styles = StyleSheet.create({
   texts: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.lg },
   label: { flex: 1 },
-  track: { justifyContent: 'center', marginTop: -SPACING.xs, marginHorizontal: SPACING.md },
-  slider: { height: MIN_TARGET_SIZE },
+  track: { justifyContent: 'center', marginTop: -SPACING.xs },
+  slider: { height: MIN_TARGET_SIZE, marginHorizontal: SPACING.md },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 
 import { playDragHaptic, playSelectionHaptic } from '@/components/haptics';
@@ -8,7 +8,7 @@ import { moveAppId } from '@/domain/appOrder';
 import { countVisibleApps } from '@/domain/gridLayout';
 
 import { useDraft, useDraftActions } from '../../draft/useDraft';
-import { DraftAppRow } from './DraftAppRow';
+import { DRAG_HANDLE_WIDTH, DraftAppRow } from './DraftAppRow';
 import { OverflowDivider } from './OverflowDivider';
 import type { RunRowAction } from './useAppListEdits';
 import type { DraftApp } from './useDraftApps';
@@ -16,8 +16,24 @@ import type { DraftApp } from './useDraftApps';
 /** Settles in about 220 ms; the library's default spring takes about 800 ms. */
 const DROP_SPRING = { damping: 40, stiffness: 600, mass: 0.5, energyThreshold: 1e-3 };
 
-/** Vertical travel before a drag activates, which leaves horizontal movement to the swipe. */
-const DRAG_ACTIVATION_DISTANCE = 10;
+/** Drags start only on the handles, which leaves the rest of a row to the swipe and the scroll. */
+const DRAG_AREA = { [I18nManager.isRTL ? 'left' : 'right']: 0, width: DRAG_HANDLE_WIDTH };
+
+/** Below the scroll view's touch slop, which would otherwise cancel a fast drag. */
+const DRAG_ACTIVATION_DISTANCE = 2;
+
+interface Drag {
+  /** The rows when the drag began. */
+  apps: DraftApp[];
+  appId: string | undefined;
+}
+
+/** False once another edit has changed the draft, as after a drag that the system cancelled. */
+function isDragCurrent(drag: Drag, apps: DraftApp[]): boolean {
+  const joinOtherIds = (rows: DraftApp[]): string =>
+    rows.flatMap(({ appId }) => (appId === drag.appId ? [] : [appId])).join(' ');
+  return drag.apps.length === apps.length && joinOtherIds(drag.apps) === joinOtherIds(apps);
+}
 
 interface DraftAppListProps {
   apps: DraftApp[];
@@ -32,15 +48,15 @@ export function DraftAppList({ apps, onRowAction }: DraftAppListProps): ReactEle
   const iconShape = useDraft(({ content }) => content.styleJson.iconShape);
   const cellCount = useDraft(({ content }) => content.styleJson.columns * content.styleJson.rows);
   const { updateAppIds } = useDraftActions();
-  const [drag, setDrag] = useState<{ apps: DraftApp[]; startIndex: number } | null>(null);
+  const [lastDrag, setLastDrag] = useState<Drag | null>(null);
+  const drag = lastDrag && isDragCurrent(lastDrag, apps) ? lastDrag : null;
 
   const listedApps = drag?.apps ?? apps;
   const installedApps = listedApps.filter(({ app }) => app !== null);
   const overflowApps = installedApps.slice(countVisibleApps(cellCount, installedApps.length));
 
-  const moveApp = (fromIndex: number, toIndex: number): void => {
-    const movedApp = listedApps[fromIndex];
-    if (movedApp) updateAppIds((appIds) => moveAppId(appIds, movedApp.appId, toIndex));
+  const moveApp = (appId: string | undefined, index: number): void => {
+    if (appId !== undefined) updateAppIds((appIds) => moveAppId(appIds, appId, index));
   };
 
   const renderRow = ({
@@ -72,16 +88,17 @@ export function DraftAppList({ apps, onRowAction }: DraftAppListProps): ReactEle
       renderItem={renderRow}
       onDragBegin={(startIndex) => {
         playDragHaptic();
-        setDrag({ apps, startIndex });
+        setLastDrag({ apps, appId: apps[startIndex]?.appId });
       }}
       onPlaceholderIndexChange={(index) => {
         playSelectionHaptic();
-        if (drag) moveApp(drag.startIndex, index);
+        moveApp(drag?.appId, index);
       }}
       onDragEnd={({ from, to }) => {
-        moveApp(from, to);
-        setDrag(null);
+        moveApp(listedApps[from]?.appId, to);
+        setLastDrag(null);
       }}
+      dragHitSlop={DRAG_AREA}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       animationConfig={DROP_SPRING}
       windowSize={7}

@@ -13,6 +13,8 @@ import { SwipeToRemove } from './SwipeToRemove';
 import type { RunRowAction } from './useAppListEdits';
 import type { DraftApp } from './useDraftApps';
 
+export const DRAG_HANDLE_WIDTH = MIN_TARGET_SIZE + SPACING.lg;
+
 interface DraftAppRowProps extends DraftApp {
   iconShape: IconShape;
   isFirst: boolean;
@@ -94,5 +96,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   draggedRow: { borderRadius: RADIUS.card },
   summary: { flex: 1, flexDirection: 'row', paddingStart: SPACING.lg },
-  handle: { width: MIN_TARGET_SIZE + SPACING.lg, alignItems: 'center', justifyContent: 'center' },
+  handle: { width: DRAG_HANDLE_WIDTH, alignItems: 'center', justifyContent: 'center' },
 });

@@ -31,8 +31,6 @@ export function SwipeToRemove({ isEnabled, onRemove, children }: SwipeToRemovePr
       enabled={isEnabled}
       leftThreshold={REMOVAL_DISTANCE}
       rightThreshold={REMOVAL_DISTANCE}
-      dragOffsetFromLeftEdge={SPACING.xl}
-      dragOffsetFromRightEdge={SPACING.xl}
       renderLeftActions={() => <RemovalBackground />}
       renderRightActions={() => <RemovalBackground />}
       onSwipeableWillOpen={onRemove}

@@ -4,34 +4,40 @@ import path from 'node:path';
 
 /** Equals `STYLE_RANGES.cornerDp.max`. On Node 20, a plugin cannot import other TypeScript. */
 const MAX_CORNER_DP = 48;
+const RADII_DP = Array.from({ length: MAX_CORNER_DP + 1 }, (_, cornerDp) => cornerDp);
 
-function createLevelItem(cornerDp: number): string {
-  return `  <item android:minLevel="${cornerDp}" android:maxLevel="${cornerDp}">
-    <shape>
-      <solid android:color="@android:color/white" />
-      <corners android:radius="${cornerDp}dp" />
-    </shape>
-  </item>`;
-}
-
-const LEVEL_LIST = `<?xml version="1.0" encoding="utf-8"?>
-<level-list xmlns:android="http://schemas.android.com/apk/res/android">
-${Array.from({ length: MAX_CORNER_DP + 1 }, (_, cornerDp) => createLevelItem(cornerDp)).join('\n')}
-</level-list>
+const BACKGROUND_ARRAY = `<?xml version="1.0" encoding="utf-8"?>
+<resources>
+  <array name="widget_backgrounds">
+${RADII_DP.map((cornerDp) => `    <item>@drawable/widget_background_${cornerDp}</item>`).join('\n')}
+  </array>
+</resources>
 `;
 
+function createShape(cornerDp: number): string {
+  return `<?xml version="1.0" encoding="utf-8"?>
+<shape xmlns:android="http://schemas.android.com/apk/res/android">
+  <solid android:color="@android:color/white" />
+  <corners android:radius="${cornerDp}dp" />
+</shape>
+`;
+}
+
 /**
- * Overrides the module's `widget_background` with a drawable whose level is its corner radius,
+ * Overrides the module's empty `widget_backgrounds` with an array whose index is the corner radius,
  * because RemoteViews cannot set a radius before API 31.
  */
 const withWidgetBackground: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     'android',
     async (modConfig) => {
-      const { platformProjectRoot } = modConfig.modRequest;
-      const directory = path.join(platformProjectRoot, 'app/src/main/res/drawable');
-      await mkdir(directory, { recursive: true });
-      await writeFile(path.join(directory, 'widget_background.xml'), LEVEL_LIST);
+      const directory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src/main/res');
+      await mkdir(path.join(directory, 'drawable'), { recursive: true });
+      for (const cornerDp of RADII_DP) {
+        const filePath = path.join(directory, `drawable/widget_background_${cornerDp}.xml`);
+        await writeFile(filePath, createShape(cornerDp));
+      }
+      await writeFile(path.join(directory, 'values/widget_backgrounds.xml'), BACKGROUND_ARRAY);
       return modConfig;
     },
   ]);

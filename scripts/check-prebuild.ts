@@ -110,12 +110,14 @@ test("the module's activities have MainActivity's configChanges", async () => {
   assert.deepEqual(actual, [expected, expected]);
 });
 
-test('the widget background has one level for each corner radius', () => {
-  const levelList = readAppFile('src/main/res/drawable/widget_background.xml');
-  const levels = [...levelList.matchAll(/maxLevel="(\d+)"[^]*?radius="(\d+)dp"/g)];
+test('the index of each widget background is its corner radius', () => {
+  const backgrounds = readAppFile('src/main/res/values/widget_backgrounds.xml');
+  const radii = [...backgrounds.matchAll(/<item>@(drawable\/\w+)</g)].map(
+    ([, resource]) => readAppFile(`src/main/res/${resource}.xml`).match(/radius="(\w+)"/)?.[1],
+  );
   assert.deepEqual(
-    levels.map(([, level, radiusDp]) => [Number(level), Number(radiusDp)]),
-    Array.from({ length: STYLE_RANGES.cornerDp.max + 1 }, (_, cornerDp) => [cornerDp, cornerDp]),
+    radii,
+    Array.from({ length: STYLE_RANGES.cornerDp.max + 1 }, (_, cornerDp) => `${cornerDp}dp`),
   );
 });
 
@@ -134,7 +136,9 @@ test('release builds shrink code and resources', () => {
   assert.match(properties, /^android\.enableShrinkResourcesInReleaseBuilds=true$/m);
 });
 
-test('autolinking finds the module', () => {
-  const output = runExpoTool(['expo-modules-autolinking', 'resolve', '-p', 'android', '--json']);
-  assert.match(output, /app\.foldlet\.homefolders\.HomeFoldersModule/);
-});
+for (const className of ['HomeFoldersModule', 'HomeFoldersPackage']) {
+  test(`autolinking finds ${className}`, () => {
+    const output = runExpoTool(['expo-modules-autolinking', 'resolve', '-p', 'android', '--json']);
+    assert.ok(output.includes(`"app.foldlet.homefolders.${className}"`));
+  });
+}

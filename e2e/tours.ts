@@ -51,6 +51,9 @@ export const TOURS = {
     await capture('folder-actions');
     await preview.pressButtons('Delete');
     await capture('folder-delete');
+    await preview.toggleControl('Writes fail');
+    await preview.pressButtons('Delete');
+    await capture('folder-delete-failure');
     await preview.pressButtons('Cancel');
     await preview.page.getByLabel('Pin requests').selectOption('unsupported');
     await preview.pressButtons('Place Money on home screen');
@@ -60,6 +63,7 @@ export const TOURS = {
   async editor(preview, capture) {
     await preview.pressControl('Load sample folders');
     await preview.toggleControl('Docs is uninstalled');
+    await capture('folders-uninstalled-app');
     await preview.pressButtons('Work');
     await capture('editor-apps');
     await preview.openSection('Layout');
@@ -160,7 +164,7 @@ export const TOURS = {
   async homeScreen(preview, capture) {
     await preview.pressControl('Add widget');
     await capture('configuration-empty');
-    await placeSampleFolders(preview, []);
+    await preview.pressControl('Load sample folders');
     await capture('configuration');
     await preview.pressButtons('Work');
     await preview.pressControl('Open Foldlet');
@@ -185,6 +189,24 @@ export const TOURS = {
     await preview.toggleControl('Launches fail');
     await preview.pressButtons('Maps');
     await capture('open-folder-fullscreen');
+  },
+
+  async keyboardSpace(preview, capture) {
+    await placeSampleFolders(preview, ['Work']);
+    await preview.setScreenSize('360×360');
+    await preview.pressButtons('Work', /^Rename/);
+    await capture('keyboard-name');
+    await preview.pressButtons('Cancel', 'Add apps');
+    await preview.getByRole('searchbox', 'Search apps').fill('b');
+    await capture('keyboard-picker');
+    await preview.pressButtons('Cancel');
+    await preview.openSection('Look');
+    await preview.getByRole('textbox', 'Hex color').fill('#20');
+    await capture('keyboard-hex-color');
+    await preview.pressControl('Home screen');
+    await preview.pressButtons('+5');
+    await preview.getByRole('searchbox', /^Search/).fill('ca');
+    await capture('keyboard-open-folder');
   },
 
   async failures(preview, capture) {
@@ -220,5 +242,7 @@ export const TOURS = {
     await capture('open-folder-deleted');
     await preview.pressButtons('Close');
     await capture('home-screen-orphaned');
+    await preview.pressControl('Link to an unknown folder');
+    await capture('folder-not-found');
   },
 };

@@ -48,6 +48,7 @@ export function Controls({ services, store, onRestartApp }: ControlsProps): Reac
         <button onClick={() => homeFolders.startActivity({ name: 'main' })}>Open Foldlet</button>
         <button onClick={addWidget}>Add widget</button>
         <button onClick={() => homeFolders.addWidget()}>Add unconfigured widget</button>
+        <button onClick={() => homeFolders.openEditor('unknown')}>Link to an unknown folder</button>
         <button onClick={onRestartApp}>Restart app</button>
         <output aria-label="Last launch" style={{ overflowWrap: 'anywhere' }}>
           {launchedKey && `Launched ${launchedKey}`}

@@ -38,6 +38,8 @@ export function Phone(): ReactElement {
 
   return (
     <>
+      {/* A phone draws no focus ring around a text field. */}
+      <style>{'input { outline: none }'}</style>
       <View key={processId} style={styles.screen}>
         {/* As on a phone, the main activity stays alive behind the home screen. */}
         <View style={[styles.screen, activity.name !== 'main' && styles.hidden]}>

@@ -1,13 +1,12 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { chunk } from 'es-toolkit/array/chunk';
 
-import { SPACING } from '@/constants/tokens';
+import { LARGE_FONT_SCALE, SPACING } from '@/constants/tokens';
 
 const MIN_CARD_WIDTH = 138;
 const LARGE_FONT_MIN_CARD_WIDTH = 240;
-const LARGE_FONT_SCALE = 1.5;
 
 interface CardGridProps<Item> {
   items: Item[];

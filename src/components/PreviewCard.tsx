@@ -17,6 +17,8 @@ export interface PreviewCardProps {
   width: number;
   title: string;
   description: string;
+  /** A line of its own below the description. */
+  note?: string;
   folderStyle: Style;
   apps: AppEntry[];
   onPress: () => void;
@@ -32,6 +34,7 @@ export function PreviewCard({
   width,
   title,
   description,
+  note,
   folderStyle,
   apps,
   onPress,
@@ -77,6 +80,11 @@ export function PreviewCard({
         )}
         {children}
       </View>
+      {note && (
+        <View style={[styles.nonInteractive, styles.note]}>
+          <SecondaryText variant="bodySmall">{note}</SecondaryText>
+        </View>
+      )}
     </View>
   );
 }
@@ -85,14 +93,17 @@ const styles = StyleSheet.create({
   card: { borderWidth: CARD_BORDER_WIDTH, borderRadius: RADIUS.card, overflow: 'hidden' },
   touchTarget: { position: 'absolute', top: 0, bottom: 0, start: 0, end: 0 },
   nonInteractive: { pointerEvents: 'none', flexShrink: 1 },
-  top: { flexGrow: 1, gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SPACING.md },
+  note: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  top: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SPACING.md },
   footer: {
     pointerEvents: 'box-none',
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.xs,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: SPACING.xs,
     marginTop: -SPACING.sm,
     paddingHorizontal: SPACING.md,
   },

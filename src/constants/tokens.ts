@@ -10,3 +10,6 @@ export const CARD_BORDER_WIDTH = 1.5;
 export const MAX_CONTENT_WIDTH = 560;
 export const DISABLED_OPACITY = 0.38;
 export const ANIMATION_DURATION_MS = 200;
+
+/** From this font scale up, layouts switch to their roomier form. */
+export const LARGE_FONT_SCALE = 1.5;

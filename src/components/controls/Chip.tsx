@@ -24,7 +24,11 @@ export function ChipFace({
   return (
     <View style={[styles.face, faceStyle]}>
       {icon && <Icon source={icon} size={14} color={textColor} />}
-      <Text variant="labelMedium" maxFontSizeMultiplier={maxFontScale} style={{ color: textColor }}>
+      <Text
+        variant="labelMedium"
+        maxFontSizeMultiplier={maxFontScale}
+        style={[styles.label, { color: textColor }]}
+      >
         {label}
       </Text>
     </View>
@@ -57,6 +61,7 @@ export function Chip({
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
+  label: { letterSpacing: 0.1 },
   pressed: { opacity: 0.6 },
   face: {
     minHeight: 28,
@@ -64,7 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm + 2,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.pill,
   },
 });

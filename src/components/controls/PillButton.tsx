@@ -39,7 +39,7 @@ export function PillButton({
       onPress={onPress}
       style={[styles.button, { backgroundColor }, isDisabled && styles.disabled, style]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, variant === 'filled' && styles.wideContent]}>
         {icon && <Icon source={icon} size={18} color={color} />}
         <Text variant="labelLarge" style={[styles.label, { color }]}>
           {label}
@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
+  wideContent: { paddingHorizontal: SPACING.lg + SPACING.xs },
   label: { flexShrink: 1, textAlign: 'center' },
 });

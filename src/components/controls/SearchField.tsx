@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TARGET_SIZE + SPACING.xs,
     paddingHorizontal: SPACING.md,
+    paddingVertical: 0,
   },
 });

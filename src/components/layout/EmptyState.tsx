@@ -5,6 +5,7 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '@/constants/tokens';
 
 import { SecondaryText } from '../SecondaryText';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface EmptyStateProps {
   /** An icon name, or an illustration. */
@@ -17,15 +18,19 @@ interface EmptyStateProps {
 
 export function EmptyState({ graphic, title, message, children }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const isShortWindow = useIsShortWindow();
+  const graphicElement =
+    typeof graphic === 'string' ? (
+      <View aria-hidden style={[styles.iconTile, { backgroundColor: colors.primaryContainer }]}>
+        <Icon source={graphic} size={32} color={colors.onPrimaryContainer} />
+      </View>
+    ) : (
+      graphic
+    );
+
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      {typeof graphic === 'string' ? (
-        <View aria-hidden style={[styles.iconTile, { backgroundColor: colors.primaryContainer }]}>
-          <Icon source={graphic} size={32} color={colors.onPrimaryContainer} />
-        </View>
-      ) : (
-        graphic
-      )}
+      {!isShortWindow && graphicElement}
       <Text variant="titleLarge" role="heading" style={[styles.text, styles.title]}>
         {title}
       </Text>
@@ -41,8 +46,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
-    paddingVertical: SPACING.lg,
+    padding: SPACING.xl,
   },
   iconTile: { padding: SPACING.lg, borderRadius: RADIUS.popup },
   text: { maxWidth: 320, textAlign: 'center' },

@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/tokens';
 
 import { IconAction } from '../controls/IconAction';
 import { SecondaryText } from '../SecondaryText';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface TabHeaderProps {
   title: string;
@@ -14,10 +15,15 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, summary, onOpenSettings }: TabHeaderProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isShortWindow && styles.compactHeader]}>
       <View style={styles.texts}>
-        <Text variant="headlineLarge" role="heading" style={styles.title}>
+        <Text
+          variant={isShortWindow ? 'titleLarge' : 'headlineLarge'}
+          role="heading"
+          style={styles.title}
+        >
           {title}
         </Text>
         <SecondaryText>{summary}</SecondaryText>
@@ -36,6 +42,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xl,
     paddingBottom: SPACING.lg,
   },
+  compactHeader: { paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
   texts: { flex: 1 },
   title: { fontWeight: '700' },
 });

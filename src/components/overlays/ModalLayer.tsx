@@ -7,6 +7,7 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/tokens';
 
 import { interpolateProgress, useTransitionProgress } from '../useTransitionProgress';
 import { useBackPress } from './backPress';
+import { useModalRegistration } from './SnackbarHost';
 
 const SHEET_SLIDE_DISTANCE = 240;
 
@@ -26,6 +27,7 @@ export function ModalLayer({ presentation, onDismiss, children }: ModalLayerProp
 
   const dismiss = (): void => setIsDismissed(true);
   useBackPress(dismiss);
+  useModalRegistration();
 
   const isSheet = presentation === 'sheet';
   const presentationStyle = isSheet
@@ -60,7 +62,7 @@ export function ModalLayer({ presentation, onDismiss, children }: ModalLayerProp
 
 const styles = StyleSheet.create({
   sheetWrapper: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: SPACING.xxl },
-  dialogWrapper: { padding: SPACING.lg },
+  dialogWrapper: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg },
   surface: { width: '100%', flexShrink: 1, alignSelf: 'center', overflow: 'hidden' },
   sheet: {
     maxWidth: MAX_CONTENT_WIDTH,

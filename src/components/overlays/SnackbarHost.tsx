@@ -2,12 +2,14 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   BOTTOM_BAR_HEIGHT,
@@ -31,13 +33,16 @@ type ShowSnackbar = (content: SnackbarContent) => () => void;
 
 const ShowSnackbarContext = createContext<ShowSnackbar | null>(null);
 const SnackbarHeightContext = createContext(0);
+const RegisterModalContext = createContext<(() => () => void) | null>(null);
 
 let nextSnackbarId = 1;
 
-/** Shows one snackbar at a time, above the bottom bar and above sheets and dialogs. */
+/** Shows one snackbar at a time: above the bottom bar, or at the top while a modal is open. */
 export function SnackbarHost({ children }: { children: ReactNode }): ReactElement {
   const [snackbar, setSnackbar] = useState<(SnackbarContent & { id: number }) | null>(null);
   const [height, setHeight] = useState(0);
+  const [modalCount, setModalCount] = useState(0);
+  const insets = useSafeAreaInsets();
 
   const dismissSnackbar = useCallback((id: number) => {
     setSnackbar((current) => (current?.id === id ? null : current));
@@ -50,11 +55,20 @@ export function SnackbarHost({ children }: { children: ReactNode }): ReactElemen
     },
     [dismissSnackbar],
   );
+  const registerModal = useCallback(() => {
+    setSnackbar(null);
+    setModalCount((count) => count + 1);
+    return () => setModalCount((count) => count - 1);
+  }, []);
+  const position =
+    modalCount > 0 ? { top: insets.top, bottom: 'auto' as const } : { bottom: BOTTOM_BAR_HEIGHT };
 
   return (
     <ShowSnackbarContext value={showSnackbar}>
       <SnackbarHeightContext value={snackbar ? height + SPACING.sm : 0}>
-        <Portal.Host>{children}</Portal.Host>
+        <RegisterModalContext value={registerModal}>
+          <Portal.Host>{children}</Portal.Host>
+        </RegisterModalContext>
       </SnackbarHeightContext>
       {snackbar && (
         <Snackbar
@@ -64,7 +78,7 @@ export function SnackbarHost({ children }: { children: ReactNode }): ReactElemen
           action={snackbar.action && { ...snackbar.action, contentStyle: styles.action }}
           onDismiss={() => dismissSnackbar(snackbar.id)}
           onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={[styles.wrapper, position]}
           style={styles.snackbar}
         >
           {snackbar.message}
@@ -80,6 +94,12 @@ export function useShowSnackbar(): ShowSnackbar {
   return showSnackbar;
 }
 
+/** Keeps snackbars from covering the calling sheet or dialog while it is mounted. */
+export function useModalRegistration(): void {
+  const registerModal = useContext(RegisterModalContext);
+  useEffect(() => registerModal?.(), [registerModal]);
+}
+
 /** Returns the height that a floating button must clear; 0 without a snackbar. */
 export function useSnackbarHeight(): number {
   return useContext(SnackbarHeightContext);
@@ -87,7 +107,6 @@ export function useSnackbarHeight(): number {
 
 const styles = StyleSheet.create({
   wrapper: {
-    bottom: BOTTOM_BAR_HEIGHT,
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
   },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import type { AppEntry } from '@/domain/apps';
-import { getLabelAppearance } from '@/domain/colors';
+import { applyOpacity, getLabelAppearance } from '@/domain/colors';
 import { computeGridLayout, computeNaturalSize } from '@/domain/gridLayout';
 import type { Style } from '@/domain/style';
 
@@ -38,21 +38,30 @@ export function FolderThumbnail({
   const appearance = getLabelAppearance(style);
   const labelColor = appearance.hasLabelShadow ? colors.onSurface : appearance.labelColor;
 
+  // The outline shows the edge of a folder whose color is close to the surface's.
+  const cornerDp = style.cornerDp * scale;
+  const outlineStyle = {
+    borderRadius: cornerDp,
+    boxShadow: `0 0 0 1px ${applyOpacity(colors.onSurface, 0.1)}`,
+  };
+
   return (
     <View style={[styles.frame, { width, height }]}>
-      <WidgetView
-        name=""
-        apps={apps}
-        style={{ ...style, cornerDp: style.cornerDp * scale }}
-        size={{ widthDp: size.widthDp * scale, heightDp: size.heightDp * scale }}
-        layout={{
-          ...layout,
-          iconSizeDp: layout.iconSizeDp * scale,
-          spacingDp: layout.spacingDp * scale,
-          paddingDp: layout.paddingDp * scale,
-        }}
-        appearance={{ labelColor, hasLabelShadow: false }}
-      />
+      <View style={outlineStyle}>
+        <WidgetView
+          name=""
+          apps={apps}
+          style={{ ...style, cornerDp }}
+          size={{ widthDp: size.widthDp * scale, heightDp: size.heightDp * scale }}
+          layout={{
+            ...layout,
+            iconSizeDp: layout.iconSizeDp * scale,
+            spacingDp: layout.spacingDp * scale,
+            paddingDp: layout.paddingDp * scale,
+          }}
+          appearance={{ labelColor, hasLabelShadow: false }}
+        />
+      </View>
     </View>
   );
 }

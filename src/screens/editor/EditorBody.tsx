@@ -7,9 +7,10 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/tokens';
 
 import { EditorPreview } from './preview/EditorPreview';
 
-const MIN_CONTROLS_HEIGHT = 330;
+const MIN_CONTROLS_HEIGHT = 240;
 const MIN_PREVIEW_HEIGHT = 56;
 const MAX_PREVIEW_HEIGHT = 252;
+const PORTRAIT_PREVIEW_SHARE = 0.36;
 const LANDSCAPE_PREVIEW_SHARE = 0.42;
 
 /**
@@ -30,7 +31,11 @@ export function EditorBody({ children }: { children: ReactNode }): ReactElement 
       }
     : {
         width: width - 2 * SPACING.lg,
-        height: clamp(height - MIN_CONTROLS_HEIGHT, MIN_PREVIEW_HEIGHT, MAX_PREVIEW_HEIGHT),
+        height: clamp(
+          Math.min(height * PORTRAIT_PREVIEW_SHARE, height - MIN_CONTROLS_HEIGHT),
+          MIN_PREVIEW_HEIGHT,
+          MAX_PREVIEW_HEIGHT,
+        ),
       };
 
   return (

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PillButton } from '@/components/controls/PillButton';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { useShowSnackbar } from '@/components/overlays/SnackbarHost';
-import { SPACING } from '@/constants/tokens';
+import { LARGE_FONT_SCALE, SPACING } from '@/constants/tokens';
 
 import { useDraftStore } from '../draft/useDraft';
 import { useExclusiveAction } from '../shared/useExclusiveAction';
@@ -42,6 +42,7 @@ export function EditorScreen({
   onRequestPin,
 }: EditorScreenProps): ReactElement {
   const draft = useDraftStore();
+  const { fontScale } = useWindowDimensions();
   const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('apps');
 
   const saveDraft = useSaveDraft();
@@ -63,7 +64,7 @@ export function EditorScreen({
         <PillButton
           variant="tonal"
           icon="home-plus-outline"
-          label="Place on home screen"
+          label={fontScale < LARGE_FONT_SCALE ? 'Place on home screen' : 'Place'}
           onPress={() => submitDraft(onRequestPin)}
           style={styles.pinButton}
         />

@@ -3,9 +3,12 @@ import { useTheme } from 'react-native-paper';
 
 import { Chip, ChipFace } from '@/components/controls/Chip';
 
+const MIN_CARD_WIDTH_FOR_ICON = 156;
+
 interface BindingStatusProps {
   folderName: string;
   isBound: boolean;
+  cardWidth: number;
   onRequestPin: () => void;
 }
 
@@ -13,13 +16,15 @@ interface BindingStatusProps {
 export function BindingStatus({
   folderName,
   isBound,
+  cardWidth,
   onRequestPin,
 }: BindingStatusProps): ReactElement {
   const { colors } = useTheme();
+  const hasIcon = cardWidth >= MIN_CARD_WIDTH_FOR_ICON;
   if (isBound) {
     return (
       <ChipFace
-        icon="check"
+        icon={hasIcon ? 'check' : undefined}
         label="Placed"
         textColor={colors.onSecondaryContainer}
         faceStyle={{ backgroundColor: colors.secondaryContainer, pointerEvents: 'none' }}
@@ -28,7 +33,7 @@ export function BindingStatus({
   }
   return (
     <Chip
-      icon="home-plus-outline"
+      icon={hasIcon ? 'home-plus-outline' : undefined}
       label="Place"
       aria-label={`Place ${folderName} on home screen`}
       textColor={colors.onPrimary}

@@ -72,6 +72,7 @@ export function FoldersScreen({
       <BindingStatus
         folderName={folder.name}
         isBound={boundFolderIds.has(folder.id)}
+        cardWidth={width}
         onRequestPin={() => runAction(() => requestPin(folder.id))}
       />
     </FolderCard>

@@ -17,7 +17,9 @@ import type { DraftApp } from './useDraftApps';
 const DROP_SPRING = { damping: 40, stiffness: 600, mass: 0.5, energyThreshold: 1e-3 };
 
 /** Drags start only on the handles, which leaves the rest of a row to the swipe and the scroll. */
-const DRAG_AREA = { [I18nManager.isRTL ? 'left' : 'right']: 0, width: DRAG_HANDLE_WIDTH };
+const DRAG_AREA = I18nManager.isRTL
+  ? { left: 0, width: DRAG_HANDLE_WIDTH }
+  : { right: 0, width: DRAG_HANDLE_WIDTH };
 
 /** Below the scroll view's touch slop, which would otherwise cancel a fast drag. */
 const DRAG_ACTIVATION_DISTANCE = 2;

@@ -1,11 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useGoBack } from '@/navigation/useGoBack';
+import { useRouteParams } from '@/navigation/useRouteParams';
 import { RestyleScreen } from '@/screens/restyle/RestyleScreen';
 
 export default function RestyleRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   const goBack = useGoBack();
   return <RestyleScreen templateId={id} onClose={goBack} />;
 }

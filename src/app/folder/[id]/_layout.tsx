@@ -1,9 +1,10 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { parseDraftSource, type FolderRouteParams } from '@/navigation/folderHrefs';
 import { UnsavedChangesGuard } from '@/navigation/UnsavedChangesGuard';
 import { useGoBack } from '@/navigation/useGoBack';
+import { useRouteParams } from '@/navigation/useRouteParams';
 import { useStackOptions } from '@/navigation/useStackOptions';
 import { DraftProvider } from '@/screens/draft/DraftProvider';
 
@@ -11,7 +12,7 @@ import { DraftProvider } from '@/screens/draft/DraftProvider';
 export const unstable_settings = { anchor: 'index' };
 
 export default function FolderLayout(): ReactElement {
-  const params = useLocalSearchParams<FolderRouteParams>();
+  const params = useRouteParams<FolderRouteParams>();
   const stackOptions = useStackOptions();
   const goBack = useGoBack();
   return (

@@ -1,7 +1,8 @@
 import { createContext, useContext } from 'react';
+import * as v from 'valibot';
 import { useStore } from 'zustand';
 
-import { createDefaultName } from '@/domain/names';
+import { createDefaultName, nameSchema } from '@/domain/names';
 import type { Style } from '@/domain/style';
 import { useAppStore } from '@/store/useAppStore';
 
@@ -33,9 +34,9 @@ export function useStyleField<Field extends keyof Style>(
   return [value, (nextValue) => updateStyle({ [field]: nextValue })];
 }
 
-/** Returns the draft's name, or the default name that a save would give it. */
+/** Returns the name that a save would store: the draft's own, normalized, or a default. */
 export function useDraftName(): string {
-  const name = useDraft((draft) => draft.content.name);
+  const name = useDraft((draft) => v.parse(nameSchema, draft.content.name));
   const folderId = useDraft((draft) => draft.folderId);
   const folders = useAppStore((state) => state.folders);
   if (name !== '') return name;

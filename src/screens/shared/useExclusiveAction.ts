@@ -8,17 +8,19 @@ const WRITE_FAILURE_MESSAGE = "Couldn't save — try again";
 type RunAction = (action: () => Promise<void>, failureMessage?: string) => Promise<void>;
 
 /**
- * Returns a function that runs an action and shows its failure in a snackbar. Calls during a run
- * are ignored, so a double tap writes once. With `isSingleUse`, so are calls after a success, for
- * a screen that stays tappable while it closes.
+ * Returns a function that runs an action and shows its failure in a snackbar until the next run.
+ * Calls during a run are ignored, so a double tap writes once. With `isSingleUse`, so are calls
+ * after a success, for a screen that stays tappable while it closes.
  */
 export function useExclusiveAction({ isSingleUse = false } = {}): RunAction {
   const showSnackbar = useShowSnackbar();
   const isLockedRef = useRef(false);
+  const dismissFailureRef = useRef<(() => void) | null>(null);
 
   return async (action, failureMessage = WRITE_FAILURE_MESSAGE) => {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
+    dismissFailureRef.current?.();
     try {
       await action();
       isLockedRef.current = isSingleUse;
@@ -29,7 +31,7 @@ export function useExclusiveAction({ isSingleUse = false } = {}): RunAction {
         error instanceof StorageLimitError
           ? `There’s no room for this many ${error.key}. Delete some, then try again.`
           : failureMessage;
-      showSnackbar({ message });
+      dismissFailureRef.current = showSnackbar({ message });
     }
   };
 }

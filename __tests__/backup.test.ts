@@ -82,7 +82,7 @@ describe('importing a valid file', () => {
 
   test('shows its counts and export date', async () => {
     await startImport();
-    expect(screen.getByText(/^2 folders and 1 template, exported .*14.*2026/)).toBeOnTheScreen();
+    expect(screen.getByText(/^2 folders and 1 template Exported .*14.*2026/)).toBeOnTheScreen();
   });
 
   test('says what Replace deletes and how many widgets it orphans', async () => {

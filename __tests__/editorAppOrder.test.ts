@@ -24,6 +24,13 @@ test('Save right after a drop, before the list settles, writes the new order onc
   expect(phone.storage.writeCount).toBe(1);
 });
 
+test('the list follows later edits after a drag that never reported its drop', async () => {
+  await startEditor({ folders });
+  await dragRowWithoutSettling(3, 3);
+  await pressButton('Sort A–Z');
+  expect(listDraftRows()).toEqual(['Bank', 'Docs', 'Mail', 'Radio']);
+});
+
 test('"Move to top" moves the row to the first index', async () => {
   await startEditor({ folders });
   await runRowAction('Radio', 'Move to top');

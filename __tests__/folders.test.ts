@@ -16,7 +16,8 @@ describe('a card', () => {
 
   test('counts installed and uninstalled apps separately', async () => {
     await startMain({ folders, apps: createApps('Mail') });
-    expect(screen.getByText('1 app 1 not installed')).toBeOnTheScreen();
+    expect(screen.getByText('1 app')).toBeOnTheScreen();
+    expect(screen.getByText('1 not installed')).toBeOnTheScreen();
   });
 
   test('counts no app as uninstalled while the app list is empty', async () => {
@@ -48,6 +49,23 @@ test('system back closes the actions sheet', async () => {
   await longPressButton('Work');
   await pressSystemBack();
   expect(queryButton('Duplicate')).toBeNull();
+});
+
+describe('an open sheet', () => {
+  test('hides the screen behind it from screen readers', async () => {
+    await startMain({ folders });
+    await longPressButton('Work');
+    expect(queryButton('Settings')).toBeNull();
+  });
+
+  test('dismisses the snackbar that would cover its rows', async () => {
+    await startMain({ folders });
+    await longPressButton('Work');
+    await pressButton('Duplicate');
+    expect(screen.getByText('Created “Work copy”')).toBeOnTheScreen();
+    await longPressButton('Work');
+    expect(screen.queryByText('Created “Work copy”')).toBeNull();
+  });
 });
 
 describe('a pin request', () => {

@@ -4,7 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { after, before, test } from 'node:test';
+import { after, before, describe, test } from 'node:test';
 
 /** The budget that docs/performance.md explains. */
 const MAX_BYTECODE_BYTE_COUNT = 5_290_000;
@@ -15,6 +15,13 @@ interface ExportMetadata {
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'foldlet-export-'));
 
+function exportBundle(extraArguments: string[]): void {
+  const exportArguments = ['-p', 'android', '--output-dir', outputDirectory, ...extraArguments];
+  execFileSync('npx', ['expo', 'export', ...exportArguments], {
+    env: { ...process.env, BUILD_VARIANT: 'production', EXPO_OFFLINE: '1' },
+  });
+}
+
 function readOutputJson<Content>(relativePath: string): Content {
   return JSON.parse(readFileSync(path.join(outputDirectory, relativePath), 'utf8'));
 }
@@ -23,38 +30,43 @@ function readAndroidMetadata(): ExportMetadata['fileMetadata']['android'] {
   return readOutputJson<ExportMetadata>('metadata.json').fileMetadata.android;
 }
 
-function listSourcePaths(): string[] {
-  return readOutputJson<{ sources: string[] }>(`${readAndroidMetadata().bundle}.map`).sources;
-}
+after(() => rmSync(outputDirectory, { recursive: true }));
 
-before(() => {
-  const exportArguments = ['-p', 'android', '--source-maps', '--output-dir', outputDirectory];
-  execFileSync('npx', ['expo', 'export', ...exportArguments], {
-    env: { ...process.env, BUILD_VARIANT: 'production', EXPO_OFFLINE: '1' },
+describe('a plain export', () => {
+  before(() => exportBundle([]));
+
+  test('has one icon font', () => {
+    const fonts = readAndroidMetadata().assets.filter((asset) => asset.ext === 'ttf');
+    assert.equal(fonts.length, 1);
+  });
+
+  test('has bytecode within the budget', (context) => {
+    const byteCount = statSync(path.join(outputDirectory, readAndroidMetadata().bundle)).size;
+    context.diagnostic(`bytecode: ${byteCount} bytes`);
+    assert.ok(byteCount < MAX_BYTECODE_BYTE_COUNT, `The bytecode has ${byteCount} bytes.`);
   });
 });
 
-after(() => rmSync(outputDirectory, { recursive: true }));
+// A source map takes the debug information out of the bytecode, so it needs its own export.
+describe('the source map', () => {
+  before(() => exportBundle(['--source-maps']));
 
-test('the bundle has the three roots', () => {
-  const rootPaths = listSourcePaths().filter((source) => /^\/src\/roots\/\w+Root\./.test(source));
-  assert.equal(rootPaths.length, 3);
-});
+  function findSources(pattern: RegExp): string[] {
+    const { sources } = readOutputJson<{ sources: string[] }>(
+      `${readAndroidMetadata().bundle}.map`,
+    );
+    return sources.filter((source) => pattern.test(source));
+  }
 
-test('the bundle has nothing from dev/', () => {
-  assert.deepEqual(
-    listSourcePaths().filter((source) => source.startsWith('/dev/')),
-    [],
-  );
-});
+  test('has the three roots', () => {
+    assert.equal(findSources(/^\/src\/roots\/\w+Root\./).length, 3);
+  });
 
-test('the bundle has one icon font', () => {
-  const fonts = readAndroidMetadata().assets.filter((asset) => asset.ext === 'ttf');
-  assert.equal(fonts.length, 1);
-});
+  test('has nothing from dev/', () => {
+    assert.deepEqual(findSources(/^\/dev\//), []);
+  });
 
-test('the bytecode is within its budget', (context) => {
-  const byteCount = statSync(path.join(outputDirectory, readAndroidMetadata().bundle)).size;
-  context.diagnostic(`bytecode: ${byteCount} bytes`);
-  assert.ok(byteCount < MAX_BYTECODE_BYTE_COUNT, `The bytecode has ${byteCount} bytes.`);
+  test('has no index of Paper, which would load every component', () => {
+    assert.deepEqual(findSources(/react-native-paper\/lib\/module\/index\.js$/), []);
+  });
 });

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { createEditorHref } from '@/navigation/folderHrefs';
+import { pushEditor } from '@/navigation/editorLinks';
 import { MainRoot } from '@/roots/MainRoot';
 import { OpenFolderRoot } from '@/roots/OpenFolderRoot';
 import { WidgetConfigurationRoot } from '@/roots/WidgetConfigurationRoot';
@@ -25,13 +25,14 @@ export function Phone(): ReactElement {
   }));
   const activity = useStore(services.homeFolders.device, (device) => device.foregroundActivity);
   const controlsElement = window.parent.document.getElementById(CONTROLS_ELEMENT_ID);
+  const navigationRef = useNavigationContainerRef();
   const rootProps = { services, store };
 
   useEffect(() => {
     if (activity.name === 'main' && activity.editorFolderId !== undefined) {
-      router.navigate(createEditorHref(activity.editorFolderId));
+      pushEditor(navigationRef, activity.editorFolderId);
     }
-  }, [activity]);
+  }, [activity, navigationRef]);
 
   const restartApp = (): void =>
     setProcess({ store: createAppStore(services), processId: processId + 1 });

@@ -1,15 +1,17 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 
 import { convertHexToHsl, convertHslToHex } from '@/domain/colors';
+
+/** PaperProvider adds fonts and shapes. Importing Paper's default themes would bundle all of it. */
+export type ColorTheme = Pick<MD3Theme, 'dark' | 'colors'>;
 
 // Material 3 tones of the seeds #6200EE (primary) and #03DAC5 (secondary). Elevation level 1 is
 // for cards, level 2 for bars and popups, level 3 for fields and tonal buttons. `backdrop` is
 // transparent because ModalLayer animates its own `scrim`.
 
-export const LIGHT_THEME: MD3Theme = {
-  ...MD3LightTheme,
+export const LIGHT_THEME: ColorTheme = {
+  dark: false,
   colors: {
-    ...MD3LightTheme.colors,
     primary: '#6D23F9',
     onPrimary: '#FFFFFF',
     primaryContainer: '#E8DDFF',
@@ -18,6 +20,14 @@ export const LIGHT_THEME: MD3Theme = {
     onSecondary: '#FFFFFF',
     secondaryContainer: '#B8F5EA',
     onSecondaryContainer: '#00423B',
+    tertiary: '#7E5260',
+    onTertiary: '#FFFFFF',
+    tertiaryContainer: '#FFD9E3',
+    onTertiaryContainer: '#31101D',
+    error: '#BA1A1A',
+    onError: '#FFFFFF',
+    errorContainer: '#FFDAD6',
+    onErrorContainer: '#410002',
     background: '#FDF8FF',
     onBackground: '#1C1B1E',
     surface: '#FDF8FF',
@@ -26,7 +36,12 @@ export const LIGHT_THEME: MD3Theme = {
     onSurfaceVariant: '#49454E',
     outline: '#7A757F',
     outlineVariant: '#CAC4CF',
+    surfaceDisabled: 'rgba(28, 27, 30, 0.12)',
+    onSurfaceDisabled: 'rgba(28, 27, 30, 0.38)',
+    inverseSurface: '#313033',
+    inverseOnSurface: '#F4EFF4',
     inversePrimary: '#CFBDFF',
+    shadow: '#000000',
     scrim: 'rgba(0, 0, 0, 0.5)',
     backdrop: 'transparent',
     elevation: {
@@ -40,10 +55,9 @@ export const LIGHT_THEME: MD3Theme = {
   },
 };
 
-export const DARK_THEME: MD3Theme = {
-  ...MD3DarkTheme,
+export const DARK_THEME: ColorTheme = {
+  dark: true,
   colors: {
-    ...MD3DarkTheme.colors,
     primary: '#CFBDFF',
     onPrimary: '#3A0093',
     primaryContainer: '#5300CD',
@@ -52,6 +66,14 @@ export const DARK_THEME: MD3Theme = {
     onSecondary: '#003731',
     secondaryContainer: '#005048',
     onSecondaryContainer: '#4FFBE5',
+    tertiary: '#EFB8C8',
+    onTertiary: '#4A2532',
+    tertiaryContainer: '#633B49',
+    onTertiaryContainer: '#FFD9E3',
+    error: '#FFB4AB',
+    onError: '#690005',
+    errorContainer: '#93000A',
+    onErrorContainer: '#FFDAD6',
     background: '#141316',
     onBackground: '#E6E1E6',
     surface: '#141316',
@@ -60,7 +82,12 @@ export const DARK_THEME: MD3Theme = {
     onSurfaceVariant: '#CAC4CF',
     outline: '#948F99',
     outlineVariant: '#49454E',
+    surfaceDisabled: 'rgba(230, 225, 230, 0.12)',
+    onSurfaceDisabled: 'rgba(230, 225, 230, 0.38)',
+    inverseSurface: '#E6E1E6',
+    inverseOnSurface: '#313033',
     inversePrimary: '#5300CD',
+    shadow: '#000000',
     scrim: 'rgba(0, 0, 0, 0.65)',
     backdrop: 'transparent',
     elevation: {

@@ -17,20 +17,26 @@ export function parseEditorUrl(url: string): string | null {
 }
 
 /**
- * Opens the editor of a link that reaches the running app on top of the current screen. The router
- * would instead keep showing another folder's open editor, or pop screens with unsaved changes.
+ * Opens the editor of the folder `id` on top of the current screen. The router would instead keep
+ * showing another folder's open editor, or pop screens with unsaved changes.
  */
+export function pushEditor(
+  navigationRef: ReturnType<typeof useNavigationContainerRef>,
+  id: string,
+): void {
+  const currentRoute = navigationRef.getCurrentRoute() as RouteWithId | undefined;
+  if (id === currentRoute?.params?.id) return;
+  navigationRef.dispatch(StackActions.push('folder/[id]', { id, screen: 'index', params: { id } }));
+}
+
+/** Handles the editor links that reach the running app. */
 export function useEditorLinks(): void {
   const navigationRef = useNavigationContainerRef();
 
   useEffect(() => {
     const subscription = addEventListener('url', ({ url }) => {
-      const id = parseEditorUrl(url);
-      const currentRoute = navigationRef.getCurrentRoute() as RouteWithId | undefined;
-      if (id === null || id === currentRoute?.params?.id) return;
-      navigationRef.dispatch(
-        StackActions.push('folder/[id]', { id, screen: 'index', params: { id } }),
-      );
+      const folderId = parseEditorUrl(url);
+      if (folderId !== null) pushEditor(navigationRef, folderId);
     });
     return () => subscription.remove();
   }, [navigationRef]);

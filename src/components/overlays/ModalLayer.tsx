@@ -7,7 +7,7 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/tokens';
 
 import { interpolateProgress, useTransitionProgress } from '../useTransitionProgress';
 import { useBackPress } from './backPress';
-import { useModalRegistration } from './SnackbarHost';
+import { useModalRegistration } from './OverlayHost';
 
 const SHEET_SLIDE_DISTANCE = 240;
 

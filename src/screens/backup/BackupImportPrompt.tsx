@@ -37,7 +37,7 @@ function ImportModeSheet({ backup, flow }: { backup: Backup; flow: BackupImport 
   return (
     <BottomSheet
       title="Restore this backup?"
-      description={`${describeDataCounts(backup)}, exported ${exportDate}`}
+      description={`${describeDataCounts(backup)}\nExported ${exportDate}`}
       onDismiss={flow.cancelImport}
     >
       {canMerge && (

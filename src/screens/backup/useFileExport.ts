@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useShowSnackbar } from '@/components/overlays/SnackbarHost';
+import { useShowSnackbar } from '@/components/overlays/OverlayHost';
 import type { ExportFile } from '@/services/BackupFileService';
 import { useServices } from '@/services/Services';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { NotFoundScreen } from '@/components/layout/NotFoundScreen';
-import { useShowSnackbar } from '@/components/overlays/SnackbarHost';
+import { useShowSnackbar } from '@/components/overlays/OverlayHost';
 import { DEFAULT_FOLDER_CONTENT } from '@/domain/folder';
 import { applyTemplate } from '@/domain/template';
 import { useServices } from '@/services/Services';

@@ -5,7 +5,7 @@ import { PillButton } from '@/components/controls/PillButton';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { useShowSnackbar } from '@/components/overlays/SnackbarHost';
+import { useShowSnackbar } from '@/components/overlays/OverlayHost';
 import { LARGE_FONT_SCALE, SPACING } from '@/constants/tokens';
 
 import { useDraftStore } from '../draft/useDraft';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { NameDialog } from '@/components/overlays/NameDialog';
-import { useShowSnackbar } from '@/components/overlays/SnackbarHost';
+import { useShowSnackbar } from '@/components/overlays/OverlayHost';
 import { SecondaryText } from '@/components/SecondaryText';
 import type { TemplateKind } from '@/domain/template';
 import { useAppActions } from '@/store/useAppStore';

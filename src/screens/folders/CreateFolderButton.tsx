@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
 
-import { useSnackbarHeight } from '@/components/overlays/SnackbarHost';
+import { useSnackbarHeight } from '@/components/overlays/OverlayHost';
 import { RADIUS, SPACING } from '@/constants/tokens';
 
 /** The space that a list leaves below its last row, so that the button covers nothing. */

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ActionRow } from '@/components/controls/ActionRow';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { Dialog } from '@/components/overlays/Dialog';
-import { useShowSnackbar } from '@/components/overlays/SnackbarHost';
+import { useShowSnackbar } from '@/components/overlays/OverlayHost';
 import type { Folder } from '@/domain/folder';
 import { formatCount } from '@/domain/formatCount';
 import { createDuplicateName } from '@/domain/names';

@@ -7,7 +7,7 @@ import { playSelectionHaptic } from '@/components/haptics';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { useShowSnackbar } from '@/components/overlays/SnackbarHost';
+import { useShowSnackbar } from '@/components/overlays/OverlayHost';
 import type { AppEntry } from '@/domain/apps';
 import { MAX_APP_COUNT } from '@/domain/folder';
 

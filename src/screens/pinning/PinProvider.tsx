@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 
-import { useShowSnackbar } from '@/components/overlays/SnackbarHost';
+import { useShowSnackbar } from '@/components/overlays/OverlayHost';
 import { countBoundWidgets } from '@/domain/widgetBinding';
 import { useAppStoreApi } from '@/store/useAppStore';
 

@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/layout/EmptyState';
 import { NotFoundScreen } from '@/components/layout/NotFoundScreen';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { useShowSnackbar } from '@/components/overlays/SnackbarHost';
+import { useShowSnackbar } from '@/components/overlays/OverlayHost';
 import { SecondaryText } from '@/components/SecondaryText';
 import { SPACING } from '@/constants/tokens';
 import type { Folder } from '@/domain/folder';

@@ -5,19 +5,24 @@ import { getInstalledApps } from '@/domain/appResolution';
 import type { FolderContent } from '@/domain/folder';
 import { useAppStore } from '@/store/useAppStore';
 
-import { describeAppCount } from './appCounts';
+import { describeAppCounts } from './appCounts';
 
-type FolderCardProps = Omit<PreviewCardProps, 'title' | 'description' | 'folderStyle' | 'apps'> & {
+type FolderCardProps = Omit<
+  PreviewCardProps,
+  'title' | 'description' | 'note' | 'folderStyle' | 'apps'
+> & {
   folder: FolderContent;
 };
 
 export function FolderCard({ folder, ...cardProps }: FolderCardProps): ReactElement {
   const appIndex = useAppStore((state) => state.appIndex);
+  const { installedText, uninstalledText } = describeAppCounts(folder.appIds, appIndex);
   return (
     <PreviewCard
       {...cardProps}
       title={folder.name}
-      description={describeAppCount(folder.appIds, appIndex, '\n')}
+      description={installedText}
+      note={uninstalledText}
       folderStyle={folder.styleJson}
       apps={getInstalledApps(folder.appIds, appIndex)}
     />

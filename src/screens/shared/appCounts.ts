@@ -1,13 +1,18 @@
 import { countUninstalledApps, type AppIndex } from '@/domain/appResolution';
 import { formatCount } from '@/domain/formatCount';
 
-/** Returns "13 apps", followed by `separator` and "1 not installed" when that applies. */
-export function describeAppCount(appIds: string[], appIndex: AppIndex, separator: string): string {
+export interface AppCountTexts {
+  installedText: string;
+  /** Undefined when every app is installed. */
+  uninstalledText?: string;
+}
+
+export function describeAppCounts(appIds: string[], appIndex: AppIndex): AppCountTexts {
   const uninstalledCount = countUninstalledApps(appIds, appIndex);
-  const installedText = formatCount(appIds.length - uninstalledCount, 'app');
-  return uninstalledCount === 0
-    ? installedText
-    : `${installedText}${separator}${uninstalledCount} not installed`;
+  return {
+    installedText: formatCount(appIds.length - uninstalledCount, 'app'),
+    uninstalledText: uninstalledCount > 0 ? `${uninstalledCount} not installed` : undefined,
+  };
 }
 
 export function describeDroppedApps(droppedAppCount: number): string {

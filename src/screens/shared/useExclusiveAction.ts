@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { useShowSnackbar } from '@/components/overlays/SnackbarHost';
+import { useShowSnackbar } from '@/components/overlays/OverlayHost';
 import { StorageLimitError } from '@/storage/userDataStorage';
 
 const WRITE_FAILURE_MESSAGE = "Couldn't save — try again";

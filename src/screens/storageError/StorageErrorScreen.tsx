@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { PillButton } from '@/components/controls/PillButton';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { Screen } from '@/components/layout/Screen';
-import { useShowSnackbar } from '@/components/overlays/SnackbarHost';
+import { useShowSnackbar } from '@/components/overlays/OverlayHost';
 import { createExportFileName } from '@/domain/backup';
 import type { LoadFailure } from '@/storage/userDataStorage';
 import { useAppStoreApi } from '@/store/useAppStore';

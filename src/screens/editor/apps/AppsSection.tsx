@@ -8,7 +8,7 @@ import { SPACING } from '@/constants/tokens';
 import { useAppStore } from '@/store/useAppStore';
 
 import { useDraft } from '../../draft/useDraft';
-import { describeAppCount } from '../../shared/appCounts';
+import { describeAppCounts } from '../../shared/appCounts';
 import { AppListGate } from '../../shared/AppListGate';
 import { DraftAppList } from './DraftAppList';
 import { useAppListEdits } from './useAppListEdits';
@@ -18,6 +18,7 @@ export function AppsSection({ onAddApps }: { onAddApps: () => void }): ReactElem
   const apps = useDraftApps();
   const appIds = useDraft((draft) => draft.content.appIds);
   const appIndex = useAppStore((state) => state.appIndex);
+  const { installedText, uninstalledText } = describeAppCounts(appIds, appIndex);
   const { runRowAction, sortApps } = useAppListEdits();
 
   return (
@@ -32,9 +33,12 @@ export function AppsSection({ onAddApps }: { onAddApps: () => void }): ReactElem
       ) : (
         <>
           <View style={styles.toolbar}>
-            <SecondaryText style={styles.count}>
-              {describeAppCount(appIds, appIndex, ' · ')}
-            </SecondaryText>
+            <View style={styles.count}>
+              <SecondaryText>{installedText}</SecondaryText>
+              {uninstalledText && (
+                <SecondaryText variant="bodySmall">{uninstalledText}</SecondaryText>
+              )}
+            </View>
             <IconAction
               icon="sort-alphabetical-ascending"
               label="Sort A–Z"

@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -37,8 +37,11 @@ const RegisterModalContext = createContext<(() => () => void) | null>(null);
 
 let nextSnackbarId = 1;
 
-/** Shows one snackbar at a time: above the bottom bar, or at the top while a modal is open. */
-export function SnackbarHost({ children }: { children: ReactNode }): ReactElement {
+/**
+ * Hosts what lies over a screen. It shows one snackbar at a time, above the bottom bar. While a
+ * modal is open, the snackbar moves to the top and the screen is hidden from screen readers.
+ */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [snackbar, setSnackbar] = useState<(SnackbarContent & { id: number }) | null>(null);
   const [height, setHeight] = useState(0);
   const [modalCount, setModalCount] = useState(0);
@@ -67,7 +70,11 @@ export function SnackbarHost({ children }: { children: ReactNode }): ReactElemen
     <ShowSnackbarContext value={showSnackbar}>
       <SnackbarHeightContext value={snackbar ? height + SPACING.sm : 0}>
         <RegisterModalContext value={registerModal}>
-          <Portal.Host>{children}</Portal.Host>
+          <Portal.Host>
+            <View aria-hidden={modalCount > 0} style={styles.content}>
+              {children}
+            </View>
+          </Portal.Host>
         </RegisterModalContext>
       </SnackbarHeightContext>
       {snackbar && (
@@ -90,11 +97,11 @@ export function SnackbarHost({ children }: { children: ReactNode }): ReactElemen
 
 export function useShowSnackbar(): ShowSnackbar {
   const showSnackbar = useContext(ShowSnackbarContext);
-  if (!showSnackbar) throw new Error('useShowSnackbar requires a SnackbarHost.');
+  if (!showSnackbar) throw new Error('useShowSnackbar requires an OverlayHost.');
   return showSnackbar;
 }
 
-/** Keeps snackbars from covering the calling sheet or dialog while it is mounted. */
+/** Tells the host that the calling sheet or dialog is open while it is mounted. */
 export function useModalRegistration(): void {
   const registerModal = useContext(RegisterModalContext);
   useEffect(() => registerModal?.(), [registerModal]);
@@ -106,6 +113,7 @@ export function useSnackbarHeight(): number {
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1 },
   wrapper: {
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',

@@ -1,6 +1,6 @@
 // Visits every screen and state, checks its accessibility, and writes a screenshot of it to
 // build/screenshots/<size>-<theme>/. SCREEN_SIZES takes other sizes that the preview offers.
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { test } from './preview';

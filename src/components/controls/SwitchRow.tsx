@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: SPACING.sm },
   track: { width: 52, height: 32, padding: 2, borderWidth: 2, borderRadius: RADIUS.pill },
   thumb: { width: 24, height: 24, borderRadius: RADIUS.pill },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconAction } from '@/components/controls/IconAction';
 import { PillButton } from '@/components/controls/PillButton';
 import { SecondaryText } from '@/components/SecondaryText';
-import { SPACING } from '@/constants/tokens';
+import { LARGE_FONT_SCALE, SPACING } from '@/constants/tokens';
 import { useAppStore } from '@/store/useAppStore';
 
 import { useDraft } from '../../draft/useDraft';
@@ -15,6 +15,7 @@ import { useAppListEdits } from './useAppListEdits';
 import { useDraftApps } from './useDraftApps';
 
 export function AppsSection({ onAddApps }: { onAddApps: () => void }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const apps = useDraftApps();
   const appIds = useDraft((draft) => draft.content.appIds);
   const appIndex = useAppStore((state) => state.appIndex);
@@ -45,7 +46,11 @@ export function AppsSection({ onAddApps }: { onAddApps: () => void }): ReactElem
               isDisabled={apps.length < 2}
               onPress={() => sortApps(apps)}
             />
-            <PillButton variant="tonal" icon="plus" label="Add apps" onPress={onAddApps} />
+            {fontScale < LARGE_FONT_SCALE ? (
+              <PillButton variant="tonal" icon="plus" label="Add apps" onPress={onAddApps} />
+            ) : (
+              <IconAction isTonal icon="plus" label="Add apps" onPress={onAddApps} />
+            )}
           </View>
           <DraftAppList apps={apps} onRowAction={runRowAction} />
         </>
@@ -70,5 +75,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  count: { flex: 1, minWidth: 80 },
+  count: { flex: 1 },
 });

@@ -180,7 +180,7 @@ describe('the preview', () => {
   });
 
   test.each([
-    [40, ['app0', 'app1', 'app2']],
+    [40, ['app0', 'app1']],
     [39, []],
   ])(
     'draws a 1×1 folder at %i dp as a tile with the miniatures %j',
@@ -190,6 +190,11 @@ describe('the preview', () => {
       expect(queryPreviewText('+12')).toBeOnTheScreen();
     },
   );
+
+  test('draws a third miniature beside a one-digit count', async () => {
+    await startEditor(createGridOptions({ columns: 2, rows: 2 }));
+    expect(listIconLabels(getPreview()).slice(3)).toEqual(['app3', 'app4', 'app5']);
+  });
 
   test.each([
     ['light', '#101010', '#FFFFFF'],

@@ -146,11 +146,19 @@ describe('an empty app list', () => {
     expect(getHeading('Foldlet can’t see your apps')).toBeOnTheScreen();
   });
 
-  test('is queried again by "Try again"', async () => {
+  test('leads to the system settings', async () => {
+    const { homeFolders, rootProps } = await startPicker();
+    const openAppSettings = jest.spyOn(rootProps.services, 'openAppSettings').mockResolvedValue();
+    await runAndFlush(() => homeFolders.setApps([]));
+    await pressButton('Open settings');
+    expect(openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('is queried again by "Retry"', async () => {
     const { homeFolders } = await startPicker();
     await runAndFlush(() => homeFolders.setApps([]));
     homeFolders.device.setState({ apps: createApps('Mail') });
-    await pressButton('Try again');
+    await pressButton('Retry');
     expect(listRows()).toEqual(['Mail']);
   });
 });

@@ -71,6 +71,6 @@ test('the configuration screen evaluates no router module', async () => {
 });
 
 test('the main root evaluates all of them', async () => {
-  await renderRegisteredRoot('main', {}, 'Add apps');
+  await renderRegisteredRoot('main', {}, 'Layout');
   expect(listEvaluatedMainModules()).toEqual(Object.keys(MAIN_MODULE_PATTERNS));
 });

@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 /** Drives the dev preview: the app inside the phone's frame, and the controls beside it. */
-export class Preview {
+class Preview {
   constructor(page) {
     this.page = page;
     this.frame = page.getByTitle('Phone');

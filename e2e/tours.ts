@@ -111,6 +111,8 @@ export const TOURS = {
     await preview.getByRole('textbox', 'Columns').fill('9');
     await preview.getByRole('textbox', 'Rows').fill('9');
     await capture('editor-9x9');
+    await preview.getByRole('radio', 'Preview size: Wide').click();
+    await capture('editor-9x9-wide');
     await preview.pressButtons('Place on home screen', 'Got it', 'Save');
     await capture('folders-long-name');
     await preview.pressControl('Home screen');
@@ -142,12 +144,11 @@ export const TOURS = {
   },
 
   async settings(preview, capture) {
+    await placeSampleFolders(preview, ['Work']);
     await preview.pressButtons('Settings', /^Export backup/);
     await preview.pressControl('Pick the last export');
     await capture('settings');
-    await preview.pressButtons('Back');
-    await placeSampleFolders(preview, ['Work']);
-    await preview.pressButtons('Settings', /^Import backup/);
+    await preview.pressButtons(/^Import backup/);
     await capture('import-mode');
     await preview.pressButtons('Cancel');
     await preview.uploadText('File that the picker returns', 'Shopping list');

@@ -16,6 +16,8 @@ export function createFakeServices(apps: AppEntry[]): FakeServices {
     homeFolders: new FakeHomeFolders(apps),
     storage: new FakeStorage(),
     backupFiles: new FakeBackupFiles(),
+    openAppSettings: async () =>
+      console.info('openAppSettings: there are no system settings here.'),
     createId: () => crypto.randomUUID(),
   };
 }

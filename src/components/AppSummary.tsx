@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { Icon, Text, useTheme } from 'react-native-paper';
 
 import { DISABLED_OPACITY, LIST_ICON_SIZE, LIST_ROW_HEIGHT, SPACING } from '@/constants/tokens';
 import type { AppEntry } from '@/domain/apps';
@@ -22,8 +22,15 @@ export function AppSummary({ app, label, description, iconShape }: AppSummaryPro
   const { colors } = useTheme();
   return (
     <View style={styles.summary}>
-      <View style={!app && styles.greyedOut}>
-        <AppIcon app={app} size={LIST_ICON_SIZE} shape={iconShape} />
+      <View>
+        <View style={!app && styles.greyedOut}>
+          <AppIcon app={app} size={LIST_ICON_SIZE} shape={iconShape} />
+        </View>
+        {!app && (
+          <View style={[StyleSheet.absoluteFill, styles.centered]}>
+            <Icon source="cancel" size={20} color={colors.onSurfaceVariant} />
+          </View>
+        )}
       </View>
       <View style={styles.texts}>
         <Text
@@ -49,5 +56,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   greyedOut: { opacity: DISABLED_OPACITY },
+  centered: { alignItems: 'center', justifyContent: 'center' },
   texts: { flex: 1 },
 });

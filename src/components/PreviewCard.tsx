@@ -42,12 +42,19 @@ export function PreviewCard({
   isChecked,
   children,
 }: PreviewCardProps): ReactElement {
-  const { dark } = useTheme();
+  const { colors, dark } = useTheme();
   const isCheckbox = isChecked !== undefined;
 
   // The touch target lies beneath the content, so that a button in `children` is not nested in it.
   return (
-    <View style={[styles.card, getCardTint(folderStyle.bgColor, dark), { width }]}>
+    <View
+      style={[
+        styles.card,
+        getCardTint(folderStyle.bgColor, dark),
+        isChecked && { borderColor: colors.primary },
+        { width },
+      ]}
+    >
       <TouchableRipple
         role={isCheckbox ? 'checkbox' : 'button'}
         aria-label={title}

@@ -106,7 +106,7 @@ export const BRAND_COLORS = { violet: '#6D23F9', teal: '#17DEC9', pink: '#F48FB1
 /** The stand-in wallpaper behind the editor's preview. It is the same in both themes. */
 export const WALLPAPER_COLORS = {
   gradientStart: '#6F52C4',
-  gradientEnd: '#1B7F83',
+  gradientEnd: '#177479',
   dot: 'rgba(255, 255, 255, 0.28)',
   overlay: 'rgba(12, 10, 32, 0.55)',
   onOverlay: '#FFFFFF',
@@ -121,11 +121,11 @@ export const BACKGROUND_SWATCHES = [
   { name: 'Indigo', color: '#312A5C' },
   { name: 'Blue', color: '#204060' },
   { name: 'Teal', color: '#00504A' },
-  { name: 'Olive', color: '#4A5A1E' },
   { name: 'Amber', color: '#7A4A00' },
   { name: 'Wine', color: '#7A1F3D' },
-  { name: 'Black', color: '#1C1B1E' },
   { name: 'White', color: '#F4F1F8' },
+  { name: 'Black', color: '#1C1B1E' },
+  { name: 'Olive', color: '#4A5A1E' },
 ] as const;
 
 export interface CardTint {

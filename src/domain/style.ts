@@ -30,7 +30,7 @@ function createClampedSchema(range: IntegerRange): v.GenericSchema<number> {
   );
 }
 
-export const colorSchema = v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i), v.toUpperCase());
+const colorSchema = v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i), v.toUpperCase());
 
 export const styleSchema = v.object({
   columns: createClampedSchema(STYLE_RANGES.columns),

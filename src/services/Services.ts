@@ -10,6 +10,8 @@ export interface Services {
   backupFiles: BackupFileService;
   /** Returns a new UUID. */
   createId: () => string;
+  /** Opens this app's page in the system settings. */
+  openAppSettings: () => Promise<void>;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -13,6 +13,7 @@ export default function TemplatesRoute(): ReactElement {
         router.navigate(createNewFolderHref(templateId));
       }}
       onRestyleFolders={(id) => router.navigate({ pathname: '/restyle/[id]', params: { id } })}
+      onShowFolders={() => router.navigate('/')}
       onOpenSettings={() => router.navigate('/settings')}
     />
   );

@@ -9,7 +9,7 @@ import { useIsShortWindow } from './useIsShortWindow';
 
 interface EmptyStateProps {
   /** An icon name, or an illustration. */
-  graphic: string | ReactElement;
+  graphic?: string | ReactElement;
   title: string;
   message: string;
   /** Buttons that say what to do next. */

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BOTTOM_BAR_HEIGHT, SPACING } from '@/constants/tokens';
 
+import { useLayerRegistration } from '../overlays/OverlayHost';
+
 interface ScreenProps {
   children: ReactNode;
   /** Buttons for a bar at the bottom edge. */
@@ -18,7 +20,9 @@ export function Screen({ children, bottomActions, hasTabBar }: ScreenProps): Rea
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sideInsets = { marginLeft: insets.left, marginRight: insets.right };
-  const marginBottom = hasTabBar || bottomActions ? 0 : insets.bottom;
+  const hasBottomBar = Boolean(hasTabBar || bottomActions);
+  const marginBottom = hasBottomBar ? 0 : insets.bottom;
+  useLayerRegistration(hasBottomBar ? 'screenWithBottomBar' : 'screen');
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>

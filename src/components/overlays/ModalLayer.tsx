@@ -7,7 +7,7 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/tokens';
 
 import { interpolateProgress, useTransitionProgress } from '../useTransitionProgress';
 import { useBackPress } from './backPress';
-import { useModalRegistration } from './OverlayHost';
+import { useLayerRegistration } from './OverlayHost';
 
 const SHEET_SLIDE_DISTANCE = 240;
 
@@ -27,7 +27,7 @@ export function ModalLayer({ presentation, onDismiss, children }: ModalLayerProp
 
   const dismiss = (): void => setIsDismissed(true);
   useBackPress(dismiss);
-  useModalRegistration();
+  useLayerRegistration('modal');
 
   const isSheet = presentation === 'sheet';
   const presentationStyle = isSheet

@@ -31,20 +31,22 @@ export interface SnackbarContent {
 /** Replaces the current snackbar, and returns a function that dismisses the new one. */
 type ShowSnackbar = (content: SnackbarContent) => () => void;
 
+type LayerKind = 'screen' | 'screenWithBottomBar' | 'modal';
+
 const ShowSnackbarContext = createContext<ShowSnackbar | null>(null);
 const SnackbarHeightContext = createContext(0);
-const RegisterModalContext = createContext<(() => () => void) | null>(null);
+const RegisterLayerContext = createContext<((kind: LayerKind) => () => void) | null>(null);
 
 let nextSnackbarId = 1;
 
 /**
- * Hosts what lies over a screen. It shows one snackbar at a time, above the bottom bar. While a
+ * Hosts what lies over a screen. It shows one snackbar at a time, above any bottom bar. While a
  * modal is open, the snackbar moves to the top and the screen is hidden from screen readers.
  */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [snackbar, setSnackbar] = useState<(SnackbarContent & { id: number }) | null>(null);
   const [height, setHeight] = useState(0);
-  const [modalCount, setModalCount] = useState(0);
+  const [layers, setLayers] = useState<{ kind: LayerKind }[]>([]);
   const insets = useSafeAreaInsets();
 
   const dismissSnackbar = useCallback((id: number) => {
@@ -58,24 +60,27 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
     },
     [dismissSnackbar],
   );
-  const registerModal = useCallback(() => {
-    setSnackbar(null);
-    setModalCount((count) => count + 1);
-    return () => setModalCount((count) => count - 1);
+  const registerLayer = useCallback((kind: LayerKind) => {
+    const layer = { kind };
+    if (kind === 'modal') setSnackbar(null);
+    setLayers((current) => [...current, layer]);
+    return () => setLayers((current) => current.filter((other) => other !== layer));
   }, []);
-  const position =
-    modalCount > 0 ? { top: insets.top, bottom: 'auto' as const } : { bottom: BOTTOM_BAR_HEIGHT };
+
+  const hasModal = layers.some(({ kind }) => kind === 'modal');
+  const bottom = layers.at(-1)?.kind === 'screenWithBottomBar' ? BOTTOM_BAR_HEIGHT : SPACING.sm;
+  const position = hasModal ? { top: insets.top, bottom: 'auto' as const } : { bottom };
 
   return (
     <ShowSnackbarContext value={showSnackbar}>
-      <SnackbarHeightContext value={snackbar ? height + SPACING.sm : 0}>
-        <RegisterModalContext value={registerModal}>
+      <SnackbarHeightContext value={snackbar && !hasModal ? height + SPACING.sm : 0}>
+        <RegisterLayerContext value={registerLayer}>
           <Portal.Host>
-            <View aria-hidden={modalCount > 0} style={styles.content}>
+            <View aria-hidden={hasModal} style={styles.content}>
               {children}
             </View>
           </Portal.Host>
-        </RegisterModalContext>
+        </RegisterLayerContext>
       </SnackbarHeightContext>
       {snackbar && (
         <Snackbar
@@ -101,10 +106,10 @@ export function useShowSnackbar(): ShowSnackbar {
   return showSnackbar;
 }
 
-/** Tells the host that the calling sheet or dialog is open while it is mounted. */
-export function useModalRegistration(): void {
-  const registerModal = useContext(RegisterModalContext);
-  useEffect(() => registerModal?.(), [registerModal]);
+/** Tells the host about the calling screen or modal while it is mounted. The newest is on top. */
+export function useLayerRegistration(kind: LayerKind): void {
+  const registerLayer = useContext(RegisterLayerContext);
+  useEffect(() => registerLayer?.(kind), [kind, registerLayer]);
 }
 
 /** Returns the height that a floating button must clear; 0 without a snackbar. */

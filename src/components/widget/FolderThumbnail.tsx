@@ -42,7 +42,7 @@ export function FolderThumbnail({
   const cornerDp = style.cornerDp * scale;
   const outlineStyle = {
     borderRadius: cornerDp,
-    boxShadow: `0 0 0 1px ${applyOpacity(colors.onSurface, 0.1)}`,
+    boxShadow: `0 0 0 1px ${applyOpacity(colors.onSurface, 0.16)}`,
   };
 
   return (

@@ -13,6 +13,9 @@ import { WidgetText } from './WidgetText';
 export const TILE_OPACITY = 0.18;
 const MIN_MINIATURE_TILE_SIZE = 40;
 
+/** From this count, the badge needs the whole bottom row, which leaves two miniatures. */
+const MIN_WIDE_BADGE_COUNT = 10;
+
 // Fractions of the tile size. The native widget draws the same geometry.
 const MINIATURE_SIZE = 0.34;
 const MINIATURE_OFFSETS = [
@@ -20,7 +23,7 @@ const MINIATURE_OFFSETS = [
   { top: 0.13, start: 0.53 },
   { top: 0.53, start: 0.13 },
 ];
-const BADGE = { size: 0.4, inset: 0.04, padding: 0.06, fontSize: 0.28 };
+const BADGE = { size: 0.4, inset: 0.09, padding: 0.06, fontSize: 0.28 };
 
 interface OverflowTileProps {
   /** The apps without a cell. */
@@ -31,7 +34,8 @@ interface OverflowTileProps {
 }
 
 function Miniatures({ apps, size, shape }: OverflowTileProps): ReactElement[] {
-  return MINIATURE_OFFSETS.slice(0, apps.length).map(({ top, start }, index) => (
+  const miniatureCount = apps.length < MIN_WIDE_BADGE_COUNT ? apps.length : 2;
+  return MINIATURE_OFFSETS.slice(0, miniatureCount).map(({ top, start }, index) => (
     <View key={index} style={[styles.overlay, { top: top * size, start: start * size }]}>
       <AppIcon app={apps[index] ?? null} size={MINIATURE_SIZE * size} shape={shape} />
     </View>
@@ -40,7 +44,7 @@ function Miniatures({ apps, size, shape }: OverflowTileProps): ReactElement[] {
 
 function CountBadge({ apps, size, appearance }: OverflowTileProps): ReactElement {
   const badgeStyle = {
-    end: BADGE.inset * size,
+    ...(apps.length < MIN_WIDE_BADGE_COUNT ? { end: BADGE.inset * size } : styles.wideBadge),
     bottom: BADGE.inset * size,
     height: BADGE.size * size,
     minWidth: BADGE.size * size,
@@ -87,6 +91,7 @@ export function OverflowTile(props: OverflowTileProps): ReactElement {
 const styles = StyleSheet.create({
   overlay: { position: 'absolute' },
   centered: { alignItems: 'center', justifyContent: 'center' },
+  wideBadge: { alignSelf: 'center' },
   badge: { borderRadius: RADIUS.pill },
   count: { fontWeight: '700', includeFontPadding: false },
 });

@@ -28,7 +28,11 @@ export function describeDataCounts({
   folders,
   templates,
 }: Pick<UserData, 'folders' | 'templates'>): string {
-  return `${formatCount(folders.length, 'folder')} and ${formatCount(templates.length, 'template')}`;
+  const counts = [
+    folders.length > 0 && formatCount(folders.length, 'folder'),
+    templates.length > 0 && formatCount(templates.length, 'template'),
+  ].filter(Boolean);
+  return counts.length > 0 ? counts.join(' and ') : '0 folders';
 }
 
 async function readBackup(file: PickedFile): Promise<BackupParseResult> {

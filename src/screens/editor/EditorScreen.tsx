@@ -44,6 +44,8 @@ export function EditorScreen({
   const draft = useDraftStore();
   const { fontScale } = useWindowDimensions();
   const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('apps');
+  // Remounts the section after a rejected save, which scrolls it back to the hex field.
+  const [rejectedSaveCount, setRejectedSaveCount] = useState(0);
 
   const saveDraft = useSaveDraft();
   const showSnackbar = useShowSnackbar();
@@ -54,6 +56,7 @@ export function EditorScreen({
       void runAction(async () => onSuccess(await saveDraft()));
     } else {
       setSection('appearance');
+      setRejectedSaveCount(rejectedSaveCount + 1);
       showSnackbar({ message: 'Finish the hex color before saving' });
     }
   };
@@ -91,14 +94,14 @@ export function EditorScreen({
         </View>
         {section === 'apps' && <AppsSection onAddApps={onAddApps} />}
         {section === 'layout' && <LayoutSection />}
-        {section === 'appearance' && <AppearanceSection />}
+        {section === 'appearance' && <AppearanceSection key={rejectedSaveCount} />}
       </EditorBody>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  sectionTabs: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  sectionTabs: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   pinButton: { flexGrow: 1 },
   saveButton: { flexGrow: 2, flexShrink: 0 },
 });

@@ -36,8 +36,8 @@ export function BindingStatus({
       icon={hasIcon ? 'home-plus-outline' : undefined}
       label="Place"
       aria-label={`Place ${folderName} on home screen`}
-      textColor={colors.onPrimary}
-      faceStyle={{ backgroundColor: colors.primary }}
+      textColor={colors.primary}
+      faceStyle={{ borderWidth: 1, borderColor: colors.primary }}
       onPress={onRequestPin}
     />
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { FAB } from 'react-native-paper';
+import { FAB, useTheme } from 'react-native-paper';
 
 import { useSnackbarHeight } from '@/components/overlays/OverlayHost';
 import { RADIUS, SPACING } from '@/constants/tokens';
@@ -9,8 +9,17 @@ import { RADIUS, SPACING } from '@/constants/tokens';
 export const CREATE_BUTTON_CLEARANCE = 88;
 
 export function CreateFolderButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { colors } = useTheme();
   const bottom = SPACING.lg + useSnackbarHeight();
-  return <FAB icon="plus" label="Create" onPress={onPress} style={[styles.button, { bottom }]} />;
+  return (
+    <FAB
+      icon="plus"
+      label="Create"
+      onPress={onPress}
+      color={colors.onPrimary}
+      style={[styles.button, { bottom, backgroundColor: colors.primary }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

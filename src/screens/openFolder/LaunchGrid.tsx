@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   grid: { padding: GRID_PADDING },
   cell: { borderRadius: RADIUS.card },
   cellContent: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm - 2 },
-  label: { alignSelf: 'stretch', textAlign: 'center', paddingHorizontal: 2 },
+  label: { alignSelf: 'stretch', textAlign: 'center', paddingHorizontal: SPACING.xs },
 });

@@ -78,7 +78,7 @@ export function OpenFolderContent({ folder, width }: OpenFolderContentProps): Re
         />
       )}
       <View style={[styles.body, { height: appCount > 0 ? gridHeight : MESSAGE_HEIGHT }]}>
-        <AppListGate>
+        <AppListGate isCompact>
           {apps.length === 0 && (
             <EmptyState
               graphic="apps"
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     paddingStart: SPACING.xl,
   },
-  title: { flex: 1, fontWeight: '700' },
+  title: { flex: 1, paddingVertical: SPACING.sm, fontWeight: '700' },
   body: { flexGrow: 1, flexShrink: 1, marginTop: SPACING.xs },
   noMatches: { padding: SPACING.xxl, textAlign: 'center' },
 });

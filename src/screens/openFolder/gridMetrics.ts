@@ -1,7 +1,7 @@
 import { SPACING } from '@/constants/tokens';
 
 const MIN_COLUMN_COUNT = 3;
-const MIN_CELL_WIDTH = 68;
+const MIN_CELL_WIDTH = 72;
 const LABEL_LINE_HEIGHT = 16;
 
 export const ICON_SIZE = 52;

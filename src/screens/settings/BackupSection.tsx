@@ -26,7 +26,7 @@ export function BackupSection(): ReactElement {
       <ActionRow
         leading="share-variant-outline"
         title="Export backup"
-        description="Your folders reach a new phone only through a backup."
+        description="Share the file. Your folders reach a new phone only through a backup."
         onPress={backupExport.shareFile}
       />
       <ActionRow

@@ -4,10 +4,18 @@ import { PillButton } from '@/components/controls/PillButton';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { LoadingState } from '@/components/layout/LoadingState';
 import { Notice } from '@/components/layout/Notice';
+import { useServices } from '@/services/Services';
 import { useAppActions, useAppStore } from '@/store/useAppStore';
 
+interface AppListGateProps {
+  /** Leaves out the icon, where the gate has only part of a screen. */
+  isCompact?: boolean;
+  children: ReactNode;
+}
+
 /** Renders `children` once the installed apps are known, and explains an empty list. */
-export function AppListGate({ children }: { children: ReactNode }): ReactNode {
+export function AppListGate({ isCompact, children }: AppListGateProps): ReactNode {
+  const { openAppSettings } = useServices();
   const appListStatus = useAppStore((state) => state.appListStatus);
   const { refreshApps } = useAppActions();
 
@@ -15,11 +23,12 @@ export function AppListGate({ children }: { children: ReactNode }): ReactNode {
   if (appListStatus === 'loading') return <LoadingState message="Finding your apps…" />;
   return (
     <EmptyState
-      graphic="eye-off-outline"
+      graphic={isCompact ? undefined : 'eye-off-outline'}
       title="Foldlet can’t see your apps"
-      message="Some phones hide the list of installed apps. In your phone’s settings, open Apps, Foldlet, Permissions, and allow the app list. Your folders are unchanged."
+      message="Your phone may be hiding them. Allow the app list in Foldlet’s permissions."
     >
-      <PillButton icon="refresh" label="Try again" onPress={refreshApps} />
+      <PillButton label="Open settings" onPress={openAppSettings} />
+      <PillButton variant="text" label="Retry" onPress={refreshApps} />
     </EmptyState>
   );
 }

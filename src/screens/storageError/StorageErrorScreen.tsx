@@ -19,11 +19,11 @@ const FAILURE_TEXTS: Record<LoadFailure['reason'], { title: string; cause: strin
   },
   corrupt: {
     title: 'Your saved folders are damaged',
-    cause: 'Export the raw data to keep a copy, then restore a backup.',
+    cause: 'If Retry fails, export the raw data to keep a copy, then restore a backup.',
   },
   newerVersion: {
     title: 'Update Foldlet',
-    cause: 'Your folders were saved by a newer version of the app.',
+    cause: 'A newer version saved your folders. Install it to open them.',
   },
 };
 

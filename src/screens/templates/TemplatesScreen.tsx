@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { CardGrid } from '@/components/CardGrid';
+import { PillButton } from '@/components/controls/PillButton';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
@@ -37,12 +38,14 @@ function TemplateCard({ template, width, onPress }: TemplateCardProps): ReactEle
 interface TemplatesScreenProps {
   onCreateFolder: (templateId: string) => void;
   onRestyleFolders: (templateId: string) => void;
+  onShowFolders: () => void;
   onOpenSettings: () => void;
 }
 
 export function TemplatesScreen({
   onCreateFolder,
   onRestyleFolders,
+  onShowFolders,
   onOpenSettings,
 }: TemplatesScreenProps): ReactElement {
   const templates = useAppStore((state) => state.templates);
@@ -61,7 +64,9 @@ export function TemplatesScreen({
           graphic="palette-swatch-outline"
           title="No templates yet"
           message="Save a folder's look as a template from the editor."
-        />
+        >
+          <PillButton variant="tonal" label="Go to folders" onPress={onShowFolders} />
+        </EmptyState>
       ) : (
         <CardGrid
           items={templates}

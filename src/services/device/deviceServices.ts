@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
 
 import type { Services } from '../Services';
 import { deviceBackupFiles } from './deviceBackupFiles';
@@ -10,4 +11,5 @@ export const deviceServices: Services = {
   storage: AsyncStorage,
   backupFiles: deviceBackupFiles,
   createId: randomUUID,
+  openAppSettings: () => Linking.openSettings(),
 };

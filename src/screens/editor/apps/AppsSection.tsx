@@ -23,7 +23,7 @@ export function AppsSection({ onAddApps }: { onAddApps: () => void }): ReactElem
   const { runRowAction, sortApps } = useAppListEdits();
 
   return (
-    <AppListGate>
+    <AppListGate isCompact>
       {apps.length === 0 ? (
         <ScrollView contentContainerStyle={styles.emptyContent}>
           <SecondaryText variant="bodyLarge" style={styles.emptyText}>

@@ -55,7 +55,7 @@ export function LabeledSlider({
           step={1}
           onValueChange={(nextValue) => onChange(clampInteger(nextValue, range))}
           thumbSize={20}
-          thumbTintColor={trackColors ? colors.onSurface : colors.primary}
+          thumbTintColor={colors.primary}
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
           style={styles.slider}

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 
 import { Chip } from '@/components/controls/Chip';
 import { WALLPAPER_COLORS } from '@/constants/theme';
@@ -8,11 +9,13 @@ import { MIN_TARGET_SIZE, SPACING } from '@/constants/tokens';
 import { PREVIEW_SIZES, type PreviewSize } from './previewSizes';
 
 const CHIP_WIDTH = 60;
+const CAPTION_HEIGHT = 16;
 
 /** Returns the width that the chips take in one or two columns; 0 when `height` fits neither. */
 export function measureChipsWidth(height: number): number {
-  if (height >= PREVIEW_SIZES.length * MIN_TARGET_SIZE) return CHIP_WIDTH;
-  return height >= 2 * MIN_TARGET_SIZE ? 2 * CHIP_WIDTH + SPACING.xs : 0;
+  const chipsHeight = height - CAPTION_HEIGHT;
+  if (chipsHeight >= PREVIEW_SIZES.length * MIN_TARGET_SIZE) return CHIP_WIDTH;
+  return chipsHeight >= 2 * MIN_TARGET_SIZE ? 2 * CHIP_WIDTH + SPACING.xs : 0;
 }
 
 interface PreviewSizeChipsProps {
@@ -28,6 +31,9 @@ export const PreviewSizeChips = memo(function PreviewSizeChips({
 }: PreviewSizeChipsProps): ReactElement {
   return (
     <View role="radiogroup" aria-label="Preview size" style={[styles.chips, { width }]}>
+      <Text aria-hidden variant="labelSmall" maxFontSizeMultiplier={1} style={styles.caption}>
+        {width > CHIP_WIDTH ? 'Preview size' : 'Preview'}
+      </Text>
       {PREVIEW_SIZES.map((previewSize) => {
         const isSelected = previewSize === value;
         return (
@@ -53,5 +59,6 @@ export const PreviewSizeChips = memo(function PreviewSizeChips({
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  caption: { width: '100%', textAlign: 'center', color: WALLPAPER_COLORS.onOverlay },
   chipFace: { width: CHIP_WIDTH, minHeight: 32, paddingHorizontal: 0 },
 });

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -10,6 +9,7 @@ import type { AppStore } from '@/store/createAppStore';
 import { AppStoreContext } from '@/store/useAppStore';
 
 import { AppThemeProvider } from './AppThemeProvider';
+import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { useStoreLifecycle } from './useStoreLifecycle';
 
 /** What an entry point hands to each root. */
@@ -32,24 +32,19 @@ export function RootProviders({
   // Rendering nothing keeps the splash screen up until the stored theme is known.
   if (isLoadingData) return null;
 
-  // The window is edge to edge, so the keyboard does not resize it.
   return (
     <ServicesContext value={services}>
       <AppStoreContext value={store}>
         <SafeAreaProvider>
-          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <KeyboardAvoidingArea>
             <AppThemeProvider preference={themePreference}>
               <OverlayHost>
                 {loadFailure ? <StorageErrorScreen failure={loadFailure} /> : children}
               </OverlayHost>
             </AppThemeProvider>
-          </KeyboardAvoidingView>
+          </KeyboardAvoidingArea>
         </SafeAreaProvider>
       </AppStoreContext>
     </ServicesContext>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

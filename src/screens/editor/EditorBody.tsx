@@ -15,7 +15,7 @@ const LANDSCAPE_PREVIEW_SHARE = 0.42;
 
 /**
  * Puts the preview above the controls, or beside them in landscape. The preview gives up its
- * height first, on a short screen and when the keyboard opens.
+ * height first, on a short screen and when the keyboard opens, and hides when little is left.
  */
 export function EditorBody({ children }: { children: ReactNode }): ReactElement {
   const window = useWindowDimensions();
@@ -23,6 +23,7 @@ export function EditorBody({ children }: { children: ReactNode }): ReactElement 
   const width = window.width - insets.left - insets.right;
   const [height, setHeight] = useState(window.height);
   const isLandscape = window.width > window.height && window.width > MAX_CONTENT_WIDTH;
+  const isPreviewHidden = !isLandscape && height < MIN_CONTROLS_HEIGHT;
 
   const previewSize = isLandscape
     ? {
@@ -43,7 +44,7 @@ export function EditorBody({ children }: { children: ReactNode }): ReactElement 
       style={[styles.fill, isLandscape && styles.row]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      <View style={styles.preview}>
+      <View style={[styles.preview, isPreviewHidden && styles.hidden]}>
         <EditorPreview {...previewSize} />
       </View>
       <View style={styles.fill}>{children}</View>
@@ -54,5 +55,6 @@ export function EditorBody({ children }: { children: ReactNode }): ReactElement 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
+  hidden: { display: 'none' },
   preview: { paddingStart: SPACING.lg, paddingBottom: SPACING.md },
 });

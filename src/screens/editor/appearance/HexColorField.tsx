@@ -29,7 +29,6 @@ export function HexColorField(): ReactElement {
         error={hasError}
         autoCapitalize="characters"
         autoCorrect={false}
-        disableFullscreenUI
         outlineStyle={styles.outline}
       />
       <View

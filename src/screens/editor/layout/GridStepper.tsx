@@ -57,7 +57,6 @@ export function GridStepper({ label, field }: GridStepperProps): ReactElement {
           onBlur={() => setIsCleared(false)}
           inputMode="numeric"
           selectTextOnFocus
-          disableFullscreenUI
           style={[styles.input, { color: colors.onSurface, fontFamily, fontSize }]}
         />
         <IconAction

@@ -9,7 +9,7 @@ import {
   importText,
   longPressButton,
   moveSlider,
-  press,
+  pressByRole,
   pressBottomTab,
   pressButton,
   saveAsTemplate,
@@ -72,7 +72,7 @@ test.each([
   ['0', '1'],
 ])('typing %s columns clamps to %s', async (typedText, expectedText) => {
   await startEditor({ folders: [createFolder()] });
-  await press('tab', 'Layout');
+  await pressByRole('tab', 'Layout');
   await enterText('Columns', typedText);
   expect(screen.getByLabelText('Columns')).toHaveDisplayValue(expectedText);
 });
@@ -83,7 +83,7 @@ test('saving a new background pushes it to the bound widget', async () => {
   });
   await pressButton('Place Work on home screen');
   await pressButton('Work');
-  await press('tab', 'Look');
+  await pressByRole('tab', 'Look');
   await enterText('Hex color', '#204060');
   await moveSlider('Transparency', 50);
   await moveSlider('Corner radius', 24);
@@ -130,8 +130,8 @@ describe('a search in the open folder', () => {
 
 test('a folder switched to full screen opens without a window or a backdrop', async () => {
   const phone = await startEditor({ folders: [createFolder()] });
-  await press('tab', 'Look');
-  await press('radio', 'Full screen');
+  await pressByRole('tab', 'Look');
+  await pressByRole('radio', 'Full screen');
   await pressButton('Save');
   await renderOpenFolder(phone);
   expect(screen.getByTestId('fullscreen-folder')).toHaveStyle({ flex: 1 });

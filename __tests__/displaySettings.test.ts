@@ -4,7 +4,7 @@ import { LinearGradient } from 'react-native-svg';
 
 import { createFolder, createNumberedKeys } from '@/domain/__tests__/builders';
 
-import { longPressButton, press, pressSystemBack } from './helpers/interactions';
+import { longPressButton, pressByRole, pressSystemBack } from './helpers/interactions';
 import { setWindow, startEditor, startMain, startOpenFolder } from './helpers/phone';
 import { queryButton, queryPreviewText } from './helpers/queries';
 
@@ -15,7 +15,7 @@ describe('a right-to-left locale', () => {
 
   test('moves the thumb of an enabled switch to the left', async () => {
     await startEditor({ folders });
-    await press('tab', 'Look');
+    await pressByRole('tab', 'Look');
     const thumb = screen.getByRole('switch', { name: 'Search' }).findByType(Animated.View)
       .children[0];
     expect(StyleSheet.flatten(thumb.props.style).transform[0].translateX).toBeLessThan(0);
@@ -23,7 +23,7 @@ describe('a right-to-left locale', () => {
 
   test('draws the color tracks from right to left', async () => {
     await startEditor({ folders });
-    await press('tab', 'Look');
+    await pressByRole('tab', 'Look');
     expect(screen.UNSAFE_getAllByType(LinearGradient).at(-1).props).toMatchObject({
       x1: '1',
       x2: '0',

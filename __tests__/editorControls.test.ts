@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { createFolder, createNumberedKeys, createStyle } from '@/domain/__tests__/builders';
 
 import { createNumberedApps } from './helpers/fixtures';
-import { enterText, moveSlider, press, pressButton, renameDraft } from './helpers/interactions';
+import {
+  enterText,
+  moveSlider,
+  pressByRole,
+  pressButton,
+  renameDraft,
+} from './helpers/interactions';
 import { startEditor } from './helpers/phone';
 import { getButton, getPreview, listIconLabels, queryPreviewText } from './helpers/queries';
 
@@ -11,7 +17,7 @@ const folders = [createFolder()];
 
 async function startSection(sectionLabel, options = { folders }) {
   const phone = await startEditor(options);
-  await press('tab', sectionLabel);
+  await pressByRole('tab', sectionLabel);
   return phone;
 }
 
@@ -26,21 +32,21 @@ test.each([
   ['Layout', { rows: 4 }, () => pressButton('More rows')],
   ['Layout', { rows: 2 }, () => pressButton('Fewer rows')],
   ['Layout', { iconSizeDp: 96 }, () => moveSlider('Icon size', 96)],
-  ['Layout', { iconShape: 'circle' }, () => press('radio', 'Circle')],
-  ['Layout', { iconShape: 'rounded' }, () => press('radio', 'Rounded')],
-  ['Layout', { iconShape: 'square' }, () => press('radio', 'Square')],
-  ['Layout', { iconShape: 'system' }, () => press('radio', 'System')],
+  ['Layout', { iconShape: 'circle' }, () => pressByRole('radio', 'Circle')],
+  ['Layout', { iconShape: 'rounded' }, () => pressByRole('radio', 'Rounded')],
+  ['Layout', { iconShape: 'square' }, () => pressByRole('radio', 'Square')],
+  ['Layout', { iconShape: 'system' }, () => pressByRole('radio', 'System')],
   ['Layout', { spacingDp: 32 }, () => moveSlider('Spacing', 32)],
   ['Layout', { paddingDp: 0 }, () => moveSlider('Padding', 0)],
-  ['Layout', { showLabels: true }, () => press('switch', 'Show labels')],
-  ['Layout', { showHeader: false }, () => press('switch', 'Show name')],
-  ['Look', { bgColor: '#00504A' }, () => press('radio', 'Teal')],
+  ['Layout', { showLabels: true }, () => pressByRole('switch', 'Show labels')],
+  ['Layout', { showHeader: false }, () => pressByRole('switch', 'Show name')],
+  ['Look', { bgColor: '#00504A' }, () => pressByRole('radio', 'Teal')],
   ['Look', { bgColor: '#AABBCC' }, () => enterText('Hex color', 'aabbcc')],
   ['Look', { bgColor: '#FFFFFF' }, () => moveSlider('Lightness', 100)],
   ['Look', { bgAlpha: 70 }, () => moveSlider('Transparency', 30)],
   ['Look', { cornerDp: 48 }, () => moveSlider('Corner radius', 48)],
-  ['Look', { openMode: 'fullscreen' }, () => press('radio', 'Full screen')],
-  ['Look', { searchEnabled: false }, () => press('switch', 'Search')],
+  ['Look', { openMode: 'fullscreen' }, () => pressByRole('radio', 'Full screen')],
+  ['Look', { searchEnabled: false }, () => pressByRole('switch', 'Search')],
 ])('a control of %s saves %j and no other change', async (sectionLabel, changes, changeControl) => {
   const phone = await startSection(sectionLabel);
   await changeControl();
@@ -93,7 +99,7 @@ describe('the hex field', () => {
   test('is shown again with its text when Save is blocked in another section', async () => {
     await startSection('Look');
     await enterText('Hex color', '#204');
-    await press('tab', 'Layout');
+    await pressByRole('tab', 'Layout');
     await pressButton('Save');
     expect(screen.getByLabelText('Hex color')).toHaveDisplayValue('#204');
   });
@@ -101,7 +107,7 @@ describe('the hex field', () => {
   test('replaces half-typed text with a chosen swatch', async () => {
     await startSection('Look');
     await enterText('Hex color', '#204');
-    await press('radio', 'Indigo');
+    await pressByRole('radio', 'Indigo');
     expect(screen.getByLabelText('Hex color')).toHaveDisplayValue('#312A5C');
   });
 });
@@ -154,13 +160,13 @@ describe('the preview', () => {
 
   test('redraws before a save', async () => {
     await startSection('Layout');
-    await press('switch', 'Show labels');
+    await pressByRole('switch', 'Show labels');
     expect(queryPreviewText('Mail')).toBeOnTheScreen();
   });
 
   test('has no header when "Show name" is off', async () => {
     await startSection('Layout');
-    await press('switch', 'Show name');
+    await pressByRole('switch', 'Show name');
     expect(queryPreviewText('Work')).toBeNull();
   });
 
@@ -175,7 +181,7 @@ describe('the preview', () => {
     ['fewer cells', { columns: 9, rows: 9 }, /^Only \d×\d fits/],
   ])('says when a small widget has %s', async (_, styleFields, expectedText) => {
     await startEditor(createGridOptions(styleFields));
-    await press('radio', 'Preview size: Small');
+    await pressByRole('radio', 'Preview size: Small');
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 

@@ -10,7 +10,7 @@ import { EditorPreview } from '@/screens/editor/preview/EditorPreview';
 import { PickerRow } from '@/screens/picker/PickerRow';
 
 import { createNumberedApps } from './helpers/fixtures';
-import { moveSlider, press, pressButton, renameDraft } from './helpers/interactions';
+import { moveSlider, pressByRole, pressButton, renameDraft } from './helpers/interactions';
 import { createPhone, renderOpenFolder, startEditor, startOpenFolder } from './helpers/phone';
 import { listIconLabels } from './helpers/queries';
 
@@ -82,7 +82,7 @@ describe('with 81 icons in the preview', () => {
       apps: createNumberedApps(81),
       folders: [createFolder({ appIds: createNumberedKeys(81), styleJson })],
     });
-    await press('tab', sectionLabel);
+    await pressByRole('tab', sectionLabel);
     // The first change of a draft also renders the guard against unsaved changes.
     await moveSlider(label, 30);
     return findRenderedElements(() => moveSlider(label, 31));
@@ -136,7 +136,7 @@ describe('a picker of 2,000 apps', () => {
   });
 
   test('renders one row when an app is checked', async () => {
-    const elements = await findRenderedElements(() => press('checkbox', 'app3'));
+    const elements = await findRenderedElements(() => pressByRole('checkbox', 'app3'));
     const rows = findRenderedInstances(elements, [PickerRow.type]);
     expect(rows.map(({ props }) => props.app.label)).toEqual(['app3']);
   });

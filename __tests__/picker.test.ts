@@ -9,7 +9,7 @@ import {
 
 import { createSampleApp } from '../dev/samples/createSampleApp';
 import { CATEGORIZED_APPS, createNumberedApps } from './helpers/fixtures';
-import { addApps, enterText, press, pressButton } from './helpers/interactions';
+import { addApps, enterText, pressByRole, pressButton } from './helpers/interactions';
 import { APP_LABELS, runAndFlush, startEditor } from './helpers/phone';
 import { getButton, getHeading, listDraftRows, listLabels } from './helpers/queries';
 
@@ -50,7 +50,7 @@ describe('search', () => {
 
   test('keeps the selection of hidden rows', async () => {
     await startPicker();
-    await press('checkbox', 'Bank');
+    await pressByRole('checkbox', 'Bank');
     await enterText('Search apps', 'radio');
     await pressButton(/^Done/);
     expect(listDraftRows()).toEqual(['Bank']);
@@ -66,14 +66,14 @@ describe('selection', () => {
 
   test('is discarded by Cancel', async () => {
     await startPicker({ appIds: createKeys('Mail') });
-    await press('checkbox', 'Bank');
+    await pressByRole('checkbox', 'Bank');
     await pressButton('Cancel');
     expect(listDraftRows()).toEqual(['Mail']);
   });
 
   test('is counted on Done', async () => {
     await startPicker();
-    for (const label of ['Bank', 'Chat', 'Docs', 'Chat']) await press('checkbox', label);
+    for (const label of ['Bank', 'Chat', 'Docs', 'Chat']) await pressByRole('checkbox', label);
     expect(getButton('Done · 2')).toBeOnTheScreen();
   });
 
@@ -88,8 +88,8 @@ describe('the limit of 200 apps', () => {
   test('refuses the 201st app', async () => {
     const apps = [...createNumberedApps(199), ...createApps('Agenda', 'Alarm')];
     await startPicker({ apps, appIds: createNumberedKeys(199) });
-    await press('checkbox', 'Agenda');
-    await press('checkbox', 'Alarm');
+    await pressByRole('checkbox', 'Agenda');
+    await pressByRole('checkbox', 'Alarm');
     expect(screen.getByRole('checkbox', { name: 'Alarm' })).not.toBeChecked();
     expect(screen.getByText('A folder holds up to 200 apps')).toBeOnTheScreen();
   });
@@ -111,20 +111,20 @@ describe('filters', () => {
 
   test('a category shows only its apps', async () => {
     await startPicker({ apps });
-    await press('radio', 'Social');
+    await pressByRole('radio', 'Social');
     expect(listRows()).toEqual(['Chat', 'Forum']);
   });
 
   test('"In no folder" leaves out the apps of this and other folders', async () => {
     const otherFolders = [createFolder({ id: 'folder-2' })];
     await startPicker({ apps, appIds: createKeys('Chat'), otherFolders });
-    await press('radio', 'In no folder');
+    await pressByRole('radio', 'In no folder');
     expect(listRows()).toEqual(['Bank', 'Forum', 'Notes']);
   });
 
   test('"Select all" selects only the rows shown', async () => {
     await startPicker({ apps });
-    await press('radio', 'Social');
+    await pressByRole('radio', 'Social');
     await pressButton('Select all');
     await pressButton(/^Done/);
     expect(listDraftRows()).toEqual(['Chat', 'Forum']);
@@ -133,7 +133,7 @@ describe('filters', () => {
   test('"Deselect all" deselects only the rows shown', async () => {
     await startPicker({ apps });
     await pressButton('Select all');
-    await press('radio', 'Social');
+    await pressByRole('radio', 'Social');
     await pressButton('Deselect all');
     expect(getButton('Done · 4')).toBeOnTheScreen();
   });

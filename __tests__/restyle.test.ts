@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFolder, createKeys, createStyle, createTemplate } from '@/domain/__tests__/builders';
 
 import { WRITE_FAILURE_MESSAGE } from './helpers/fixtures';
-import { press, pressButton } from './helpers/interactions';
+import { pressByRole, pressButton } from './helpers/interactions';
 import { allowWarnings, startTemplates } from './helpers/phone';
 import { getButton, getHeading } from './helpers/queries';
 
@@ -22,8 +22,8 @@ const readStyles = (phone) => phone.readFolders().map((folder) => folder.styleJs
 
 test('restyles the chosen folders in one write', async () => {
   const phone = await startRestyle();
-  await press('checkbox', 'Work');
-  await press('checkbox', 'Games');
+  await pressByRole('checkbox', 'Work');
+  await pressByRole('checkbox', 'Games');
   await pressButton('Apply to 2 folders');
   expect(readStyles(phone)).toEqual([style, createStyle(), style]);
   expect(phone.storage.writeCount).toBe(1);
@@ -41,8 +41,8 @@ test.each([
   ['Keep each folder’s grid', { columns: 3, rows: 3 }],
 ])('"%s" keeps %j', async (name, keptFields) => {
   const phone = await startRestyle();
-  await press('switch', name);
-  await press('checkbox', 'Work');
+  await pressByRole('switch', name);
+  await pressByRole('checkbox', 'Work');
   await pressButton('Apply to 1 folder');
   expect(readStyles(phone)[0]).toEqual({ ...style, ...keptFields });
 });

@@ -6,7 +6,7 @@ import { APP_VERSION } from '@/constants/appVersion';
 import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
 import { createFolder } from '@/domain/__tests__/builders';
 
-import { press, pressButton } from './helpers/interactions';
+import { pressByRole, pressButton } from './helpers/interactions';
 import {
   createPhone,
   renderConfiguration,
@@ -56,26 +56,26 @@ describe('the theme setting', () => {
   ])('%s on a %s system gives the text style %j', async (name, systemScheme, expectedStyle) => {
     useColorScheme.mockReturnValue(systemScheme);
     await startSettings();
-    await press('radio', name);
+    await pressByRole('radio', name);
     expect(getHeading('Settings')).toHaveStyle(expectedStyle);
   });
 
   test('is stored', async () => {
     const phone = await startSettings();
-    await press('radio', 'Dark');
+    await pressByRole('radio', 'Dark');
     expect(phone.readPrefs().theme).toBe('dark');
   });
 
   test('sets the status bar style', async () => {
     await startSettings();
-    await press('radio', 'Dark');
+    await pressByRole('radio', 'Dark');
     expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe('light');
   });
 
   test('pushes nothing to the widgets', async () => {
     const { homeFolders } = await startSettings({ folders });
     const pushFolders = jest.spyOn(homeFolders, 'pushFolders');
-    await press('radio', 'Dark');
+    await pressByRole('radio', 'Dark');
     expect(pushFolders).not.toHaveBeenCalled();
   });
 });

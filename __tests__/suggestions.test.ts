@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createApps, createFolder, createKeys } from '@/domain/__tests__/builders';
 
 import { CATEGORIZED_APPS } from './helpers/fixtures';
-import { press, pressButton } from './helpers/interactions';
+import { pressByRole, pressButton } from './helpers/interactions';
 import { startMain } from './helpers/phone';
 import { getHeading, listLabels } from './helpers/queries';
 
@@ -31,7 +31,7 @@ test('creates the folders in one write', async () => {
 
 test('leaves out an unchecked folder', async () => {
   const phone = await startSuggestions();
-  await press('checkbox', 'Social');
+  await pressByRole('checkbox', 'Social');
   await pressButton('Create 1 folder');
   expect(phone.readFolders()).toMatchObject([{ name: 'Productivity' }]);
 });
@@ -73,7 +73,7 @@ describe('without categories', () => {
   test('creates a folder of the apps picked there', async () => {
     const phone = await startSuggestions(createApps('Bank', 'Clock'));
     await pressButton('Pick from “In no folder”');
-    await press('checkbox', 'Clock');
+    await pressByRole('checkbox', 'Clock');
     await pressButton(/^Done/);
     await pressButton('Save');
     expect(phone.readFolders()).toMatchObject([{ appIds: createKeys('Clock') }]);

@@ -5,7 +5,7 @@ import { createFolder, createKeys, createStyle, createTemplate } from '@/domain/
 import {
   applyTemplate,
   enterText,
-  press,
+  pressByRole,
   pressButton,
   renameDraft,
   saveAsTemplate,
@@ -26,7 +26,7 @@ const templates = [designTemplate, fullTemplate];
 describe('"Save as template"', () => {
   test('"Design only" stores the unsaved style without apps', async () => {
     const phone = await startEditor({ folders });
-    await press('tab', 'Layout');
+    await pressByRole('tab', 'Layout');
     await pressButton('More columns');
     await saveAsTemplate('Design only');
     expect(phone.readTemplates()).toMatchObject([

@@ -9,7 +9,7 @@ import {
   enterText,
   importText,
   longPressButton,
-  press,
+  pressByRole,
   pressButton,
   renameDraft,
 } from './helpers/interactions';
@@ -104,7 +104,7 @@ const WRITE_ACTIONS = [
       await pressButton('More options');
       await pressButton(/^Save as template/);
       await enterText('Name', 'Office');
-      await press('radio', 'Full');
+      await pressByRole('radio', 'Full');
     },
     buttonName: 'Save template',
     expectedData: { templates: [{ name: 'Night' }, { name: 'Office', kind: 'full' }] },
@@ -136,7 +136,7 @@ const WRITE_ACTIONS = [
     async prepare() {
       await pressButton('Night');
       await pressButton('Apply look to folders…');
-      await press('checkbox', 'Work');
+      await pressByRole('checkbox', 'Work');
     },
     buttonName: 'Apply to 1 folder',
     expectedData: { folders: [{ styleJson: { bgColor: '#101010' } }] },
@@ -187,7 +187,7 @@ describe('a failed write', () => {
   test('of the theme is reported, and the previous theme stays', async () => {
     const phone = await startSettings();
     phone.storage.failsWrites = true;
-    await press('radio', 'Dark');
+    await pressByRole('radio', 'Dark');
     expect(screen.getByText(WRITE_FAILURE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
   });
@@ -215,7 +215,7 @@ describe('a double press', () => {
   test('of Done adds the apps once and stays in the editor', async () => {
     await startEditor(storedData);
     await pressButton('Add apps');
-    await press('checkbox', 'Bank');
+    await pressByRole('checkbox', 'Bank');
     await doublePressButton(/^Done/);
     expect(listDraftRows()).toEqual(['Mail', 'Docs', 'Bank']);
     expect(queryHeading('Discard changes?')).toBeNull();

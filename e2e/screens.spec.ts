@@ -4,7 +4,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { test } from './preview';
-import { TOURS } from './tours';
+import { SCENARIOS } from './scenarios';
 
 const SCREEN_SIZES = process.env.SCREEN_SIZES?.split(',') ?? ['360×640', '412×915'];
 const ANIMATION_TIMEOUT_MS = 500;
@@ -38,10 +38,10 @@ for (const size of SCREEN_SIZES) {
     test.describe(`${size} ${colorScheme}`, () => {
       test.use({ colorScheme });
 
-      for (const [tourName, runTour] of Object.entries(TOURS)) {
-        test(`${tourName} screens are accessible`, async ({ page, preview }) => {
+      for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+        test(`${scenarioName} screens are accessible`, async ({ page, preview }) => {
           await preview.setScreenSize(size);
-          await runTour(preview, async (name) => {
+          await runScenario(preview, async (name) => {
             await page.mouse.move(0, 0);
             await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
             const path = `build/screenshots/${size}-${colorScheme}/${name}.png`;

@@ -5,12 +5,12 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 import { runAndFlush } from './phone';
 import { getButton } from './queries';
 
-export async function press(role, name) {
+export async function pressByRole(role, name) {
   await userEvent.press(screen.getByRole(role, { name }));
   await runAndFlush();
 }
 
-export const pressButton = (name) => press('button', name);
+export const pressButton = (name) => pressByRole('button', name);
 
 export async function longPressButton(name) {
   await userEvent.longPress(getButton(name));
@@ -37,7 +37,7 @@ export const pressSystemBack = () =>
 
 export async function addApps(...labels) {
   await pressButton('Add apps');
-  for (const label of labels) await press('checkbox', label);
+  for (const label of labels) await pressByRole('checkbox', label);
   await pressButton(/^Done/);
 }
 
@@ -72,13 +72,13 @@ export async function pressBottomTab(name) {
   await runAndFlush(() =>
     fireEvent(screen.getByTestId('bottom-navigation-bar'), 'layout', { nativeEvent: { layout } }),
   );
-  await press('tab', name);
+  await pressByRole('tab', name);
 }
 
 export async function saveAsTemplate(kindLabel) {
   await pressButton('More options');
   await pressButton(/^Save as template/);
-  await press('radio', kindLabel);
+  await pressByRole('radio', kindLabel);
   await pressButton('Save template');
 }
 

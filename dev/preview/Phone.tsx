@@ -14,7 +14,7 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import { SAMPLE_APPS } from '../samples/sampleApps';
 import { Controls } from './Controls';
 import { HomeScreen } from './HomeScreen';
-import { CONTROLS_ELEMENT_ID } from './Workbench';
+import { CONTROLS_ELEMENT_ID } from './HostPage';
 
 /** Hands the fakes to the real roots, and shows whichever activity is in the foreground. */
 export function Phone(): ReactElement {

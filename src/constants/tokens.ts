@@ -2,6 +2,9 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 
 export const RADIUS = { sm: 8, md: 12, card: 16, popup: 20, sheet: 28, pill: 999 } as const;
 
+/** The side padding that aligns a sheet's title, rows and content. */
+export const SHEET_PADDING = 20;
+
 export const MIN_TARGET_SIZE = 48;
 export const BOTTOM_BAR_HEIGHT = 80;
 export const LIST_ICON_SIZE = 40;

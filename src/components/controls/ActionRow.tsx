@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 
-import { DISABLED_OPACITY, LIST_ROW_HEIGHT, SPACING } from '@/constants/tokens';
+import { DISABLED_OPACITY, LIST_ROW_HEIGHT, SHEET_PADDING, SPACING } from '@/constants/tokens';
 
 import { SecondaryText } from '../SecondaryText';
 
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.lg,
-    paddingHorizontal: SPACING.lg + SPACING.xs,
+    paddingHorizontal: SHEET_PADDING,
     paddingVertical: SPACING.md - 2,
   },
   disabled: { opacity: DISABLED_OPACITY },

@@ -4,25 +4,25 @@ import { Icon, Text } from 'react-native-paper';
 
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/tokens';
 
-interface ChipFaceProps {
+interface ChipContentProps {
   label: string;
   icon?: string;
   textColor: string;
-  faceStyle: ViewStyle;
+  contentStyle: ViewStyle;
   /** Caps the font scale where the chip's container cannot grow. */
   maxFontScale?: number;
 }
 
 /** The visible part of a chip. On its own it serves as a badge. */
-export function ChipFace({
+export function ChipContent({
   label,
   icon,
   textColor,
-  faceStyle,
+  contentStyle,
   maxFontScale,
-}: ChipFaceProps): ReactElement {
+}: ChipContentProps): ReactElement {
   return (
-    <View style={[styles.face, faceStyle]}>
+    <View style={[styles.content, contentStyle]}>
       {icon && <Icon source={icon} size={14} color={textColor} />}
       <Text
         variant="labelMedium"
@@ -35,7 +35,7 @@ export function ChipFace({
   );
 }
 
-type ChipProps = ChipFaceProps &
+type ChipProps = ChipContentProps &
   Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked' | 'onPress'>;
 
 /** A compact button inside a 48 dp touch target. */
@@ -43,7 +43,7 @@ export function Chip({
   label,
   icon,
   textColor,
-  faceStyle,
+  contentStyle,
   maxFontScale,
   ...pressableProps
 }: ChipProps): ReactElement {
@@ -54,7 +54,7 @@ export function Chip({
       {...pressableProps}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
-      <ChipFace {...{ label, icon, textColor, faceStyle, maxFontScale }} />
+      <ChipContent {...{ label, icon, textColor, contentStyle, maxFontScale }} />
     </Pressable>
   );
 }
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
   label: { letterSpacing: 0.1 },
   pressed: { opacity: 0.6 },
-  face: {
+  content: {
     minHeight: 28,
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { SPACING } from '@/constants/tokens';
+import { SHEET_PADDING, SPACING } from '@/constants/tokens';
 
 import { SecondaryText } from '../SecondaryText';
 import { ModalLayer } from './ModalLayer';
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   content: { paddingTop: SPACING.xl, paddingBottom: SPACING.lg },
   header: {
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg + SPACING.xs,
+    paddingHorizontal: SHEET_PADDING,
     paddingBottom: SPACING.md,
   },
 });

@@ -5,11 +5,11 @@ import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { Dialog } from '@/components/overlays/Dialog';
 import type { Backup } from '@/domain/backup';
 import { describeBackupError } from '@/domain/backupError';
-import { formatCount } from '@/domain/formatCount';
 import { countOrphanedWidgets } from '@/domain/widgetBinding';
 import type { AppState } from '@/store/appState';
 import { useAppStore } from '@/store/useAppStore';
 
+import { describeOrphanedWidgets } from '../shared/orphanedWidgets';
 import { describeDataCounts, type BackupImport } from './useBackupImport';
 
 function describeDeletion(state: AppState): string {
@@ -20,9 +20,7 @@ function describeDeletion(state: AppState): string {
 
 function describeReplacement(state: AppState, backup: Backup): string {
   const orphanCount = countOrphanedWidgets(state.bindings, backup.folders);
-  const orphanText =
-    orphanCount > 0 ? ` ${formatCount(orphanCount, 'widget')} will need a new folder.` : '';
-  return `${describeDeletion(state)}${orphanText} Uses the backup’s theme.`;
+  return `${describeDeletion(state)}${describeOrphanedWidgets(orphanCount)} Uses the backup’s theme.`;
 }
 
 function ImportModeSheet({ backup, flow }: { backup: Backup; flow: BackupImport }): ReactElement {

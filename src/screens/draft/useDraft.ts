@@ -36,7 +36,8 @@ export function useStyleField<Field extends keyof Style>(
 
 /** Returns the name that a save would store: the draft's own, normalized, or a default. */
 export function useDraftName(): string {
-  const name = useDraft((draft) => v.parse(nameSchema, draft.content.name));
+  const typedName = useDraft((draft) => draft.content.name);
+  const name = v.parse(nameSchema, typedName);
   const folderId = useDraft((draft) => draft.folderId);
   const folders = useAppStore((state) => state.folders);
   if (name !== '') return name;

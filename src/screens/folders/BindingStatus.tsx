@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTheme } from 'react-native-paper';
 
-import { Chip, ChipFace } from '@/components/controls/Chip';
+import { Chip, ChipContent } from '@/components/controls/Chip';
 
 const MIN_CARD_WIDTH_FOR_ICON = 156;
 
@@ -23,11 +23,11 @@ export function BindingStatus({
   const hasIcon = cardWidth >= MIN_CARD_WIDTH_FOR_ICON;
   if (isBound) {
     return (
-      <ChipFace
+      <ChipContent
         icon={hasIcon ? 'check' : undefined}
         label="Placed"
         textColor={colors.onSecondaryContainer}
-        faceStyle={{ backgroundColor: colors.secondaryContainer, pointerEvents: 'none' }}
+        contentStyle={{ backgroundColor: colors.secondaryContainer, pointerEvents: 'none' }}
       />
     );
   }
@@ -37,7 +37,7 @@ export function BindingStatus({
       label="Place"
       aria-label={`Place ${folderName} on home screen`}
       textColor={colors.primary}
-      faceStyle={{ borderWidth: 1, borderColor: colors.primary }}
+      contentStyle={{ borderWidth: 1, borderColor: colors.primary }}
       onPress={onRequestPin}
     />
   );

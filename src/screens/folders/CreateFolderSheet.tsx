@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ActionRow } from '@/components/controls/ActionRow';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { SecondaryText } from '@/components/SecondaryText';
-import { SPACING } from '@/constants/tokens';
+import { SHEET_PADDING, SPACING } from '@/constants/tokens';
 import { useAppStore } from '@/store/useAppStore';
 
 import { TemplateRow } from '../shared/TemplateRow';
@@ -59,7 +59,7 @@ export function CreateFolderSheet({
 
 const styles = StyleSheet.create({
   heading: {
-    paddingHorizontal: SPACING.lg + SPACING.xs,
+    paddingHorizontal: SHEET_PADDING,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.xs,
   },

@@ -5,12 +5,12 @@ import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { Dialog } from '@/components/overlays/Dialog';
 import { useShowSnackbar } from '@/components/overlays/OverlayHost';
 import type { Folder } from '@/domain/folder';
-import { formatCount } from '@/domain/formatCount';
 import { createDuplicateName } from '@/domain/names';
 import { countBoundWidgets } from '@/domain/widgetBinding';
 import { useAppActions, useAppStore } from '@/store/useAppStore';
 
 import { useRequestPin } from '../pinning/PinProvider';
+import { describeOrphanedWidgets } from '../shared/orphanedWidgets';
 import { useExclusiveAction } from '../shared/useExclusiveAction';
 
 interface FolderActionsSheetProps {
@@ -43,12 +43,10 @@ export function FolderActionsSheet({ folder, onClose }: FolderActionsSheetProps)
     });
 
   if (isConfirmingDeletion) {
-    const widgetText =
-      widgetCount > 0 ? ` ${formatCount(widgetCount, 'widget')} will need a new folder.` : '';
     return (
       <Dialog
         title={`Delete “${folder.name}”?`}
-        message={`Its apps stay on your phone.${widgetText}`}
+        message={`Its apps stay on your phone.${describeOrphanedWidgets(widgetCount)}`}
         confirmButton={{ label: 'Delete', variant: 'destructive', onPress: deleteFolder }}
         onDismiss={onClose}
       />

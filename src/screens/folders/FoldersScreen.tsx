@@ -17,7 +17,7 @@ import { useAppStore } from '@/store/useAppStore';
 import { BackupImportPrompt } from '../backup/BackupImportPrompt';
 import { useBackupImport } from '../backup/useBackupImport';
 import { useRequestPin } from '../pinning/PinProvider';
-import { AppListNotice } from '../shared/AppListGate';
+import { AppListNotice } from '../shared/AppListGuard';
 import { FolderCard } from '../shared/FolderCard';
 import { useExclusiveAction } from '../shared/useExclusiveAction';
 import { BindingStatus } from './BindingStatus';

@@ -14,7 +14,7 @@ import type { Folder } from '@/domain/folder';
 import { useServices } from '@/services/Services';
 import { useAppStore } from '@/store/useAppStore';
 
-import { AppListGate } from '../shared/AppListGate';
+import { AppListGuard } from '../shared/AppListGuard';
 import { useAppSearch } from '../shared/useAppSearch';
 import { useExclusiveAction } from '../shared/useExclusiveAction';
 import { computeGridMetrics, GRID_PADDING } from './gridMetrics';
@@ -78,7 +78,7 @@ export function OpenFolderContent({ folder, width }: OpenFolderContentProps): Re
         />
       )}
       <View style={[styles.body, { height: appCount > 0 ? gridHeight : MESSAGE_HEIGHT }]}>
-        <AppListGate isCompact>
+        <AppListGuard isCompact>
           {apps.length === 0 && (
             <EmptyState
               graphic="apps"
@@ -101,7 +101,7 @@ export function OpenFolderContent({ folder, width }: OpenFolderContentProps): Re
               onLaunch={launchApp}
             />
           )}
-        </AppListGate>
+        </AppListGuard>
       </View>
     </>
   );

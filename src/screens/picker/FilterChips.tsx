@@ -23,8 +23,8 @@ interface FilterChipsProps {
 export function FilterChips({ categories, value, onChange }: FilterChipsProps): ReactElement {
   const { colors } = useTheme();
   const filters: AppFilter[] = ['all', 'unassigned', ...categories];
-  const selectedFace = { backgroundColor: colors.primaryContainer, borderColor: 'transparent' };
-  const unselectedFace = { borderColor: colors.outlineVariant };
+  const selectedStyle = { backgroundColor: colors.primaryContainer, borderColor: 'transparent' };
+  const unselectedStyle = { borderColor: colors.outlineVariant };
 
   return (
     <ScrollView
@@ -43,7 +43,10 @@ export function FilterChips({ categories, value, onChange }: FilterChipsProps): 
           aria-checked={filter === value}
           label={FILTER_LABELS[filter]}
           textColor={filter === value ? colors.onPrimaryContainer : colors.onSurface}
-          faceStyle={{ ...styles.face, ...(filter === value ? selectedFace : unselectedFace) }}
+          contentStyle={{
+            ...styles.content,
+            ...(filter === value ? selectedStyle : unselectedStyle),
+          }}
           onPress={() => onChange(filter)}
         />
       ))}
@@ -54,5 +57,10 @@ export function FilterChips({ categories, value, onChange }: FilterChipsProps): 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginTop: SPACING.xs },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  face: { minHeight: 34, paddingHorizontal: SPACING.md, borderWidth: 1, borderRadius: RADIUS.sm },
+  content: {
+    minHeight: 34,
+    paddingHorizontal: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.sm,
+  },
 });

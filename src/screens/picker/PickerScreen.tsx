@@ -12,7 +12,7 @@ import type { AppEntry } from '@/domain/apps';
 import { MAX_APP_COUNT } from '@/domain/folder';
 
 import { useDraft, useDraftActions } from '../draft/useDraft';
-import { AppListGate } from '../shared/AppListGate';
+import { AppListGuard } from '../shared/AppListGuard';
 import { FilterChips, type AppFilter } from './FilterChips';
 import { PickerRow } from './PickerRow';
 import { DoneButton, SelectShownRow } from './SelectionControls';
@@ -63,7 +63,7 @@ export function PickerScreen({ initialFilter = 'all', onClose }: PickerScreenPro
       <TopBar title="Add apps" navigationIcon="close" onNavigate={onClose}>
         <DoneButton selection={selection} onPress={addSelectedApps} />
       </TopBar>
-      <AppListGate>
+      <AppListGuard>
         <SearchField label="Search apps" query={query} onChangeQuery={setQuery} />
         <FilterChips categories={categories} value={filter} onChange={setFilter} />
         {shownApps.length === 0 ? (
@@ -107,7 +107,7 @@ export function PickerScreen({ initialFilter = 'all', onClose }: PickerScreenPro
             )}
           />
         )}
-      </AppListGate>
+      </AppListGuard>
     </Screen>
   );
 }

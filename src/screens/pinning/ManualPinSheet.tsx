@@ -4,7 +4,7 @@ import { Text, useTheme } from 'react-native-paper';
 
 import { PillButton } from '@/components/controls/PillButton';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
-import { RADIUS, SPACING } from '@/constants/tokens';
+import { RADIUS, SHEET_PADDING, SPACING } from '@/constants/tokens';
 
 const STEPS = [
   'Touch and hold an empty spot on your home screen.',
@@ -41,7 +41,7 @@ export function ManualPinSheet({ onDismiss }: { onDismiss: () => void }): ReactE
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg + SPACING.xs, paddingTop: SPACING.sm },
+  content: { gap: SPACING.lg, paddingHorizontal: SHEET_PADDING, paddingTop: SPACING.sm },
   step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   number: {
     minWidth: 32,

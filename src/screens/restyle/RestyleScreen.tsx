@@ -17,7 +17,7 @@ import { formatCount } from '@/domain/formatCount';
 import { mergeTemplateStyle } from '@/domain/template';
 import { useAppActions, useAppStore } from '@/store/useAppStore';
 
-import { AppListNotice } from '../shared/AppListGate';
+import { AppListNotice } from '../shared/AppListGuard';
 import { FolderCard } from '../shared/FolderCard';
 import { useExclusiveAction } from '../shared/useExclusiveAction';
 import { useToggleSet } from '../shared/useToggleSet';

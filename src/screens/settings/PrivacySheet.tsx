@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import { PillButton } from '@/components/controls/PillButton';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { SecondaryText } from '@/components/SecondaryText';
-import { SPACING } from '@/constants/tokens';
+import { SHEET_PADDING, SPACING } from '@/constants/tokens';
 
 const STATEMENTS = [
   {
@@ -43,5 +43,5 @@ export function PrivacySheet({ onDismiss }: { onDismiss: () => void }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg + SPACING.xs },
+  content: { gap: SPACING.lg, paddingHorizontal: SHEET_PADDING },
 });

@@ -13,7 +13,7 @@ import { formatCount } from '@/domain/formatCount';
 import { suggestFolders } from '@/domain/suggestions';
 import { useAppActions, useAppStore } from '@/store/useAppStore';
 
-import { AppListGate } from '../shared/AppListGate';
+import { AppListGuard } from '../shared/AppListGuard';
 import { FolderCard } from '../shared/FolderCard';
 import { useExclusiveAction } from '../shared/useExclusiveAction';
 import { useToggleSet } from '../shared/useToggleSet';
@@ -74,7 +74,7 @@ export function SuggestionsScreen({
   return (
     <Screen bottomActions={suggestions.length > 0 && createButton}>
       <TopBar title="Suggested folders" navigationIcon="close" onNavigate={onClose} />
-      <AppListGate>
+      <AppListGuard>
         {suggestions.length === 0 ? (
           <EmptyState
             graphic="auto-fix"
@@ -114,7 +114,7 @@ export function SuggestionsScreen({
             }
           />
         )}
-      </AppListGate>
+      </AppListGuard>
     </Screen>
   );
 }

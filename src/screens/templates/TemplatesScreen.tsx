@@ -10,7 +10,7 @@ import { formatCount } from '@/domain/formatCount';
 import type { Template } from '@/domain/template';
 import { useAppStore } from '@/store/useAppStore';
 
-import { AppListNotice } from '../shared/AppListGate';
+import { AppListNotice } from '../shared/AppListGuard';
 import { describeTemplateKind, useTemplatePreviewApps } from '../shared/templatePreview';
 import { TemplateActionsSheet } from './TemplateActionsSheet';
 

@@ -11,7 +11,7 @@ import { useServices } from '@/services/Services';
 import { useAppActions, useAppStore } from '@/store/useAppStore';
 
 import { DraftProvider } from '../draft/DraftProvider';
-import { AppListNotice } from '../shared/AppListGate';
+import { AppListNotice } from '../shared/AppListGuard';
 import { FolderCard } from '../shared/FolderCard';
 import { useExclusiveAction } from '../shared/useExclusiveAction';
 import { NewFolderFlow } from './NewFolderFlow';

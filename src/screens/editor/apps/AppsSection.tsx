@@ -9,7 +9,7 @@ import { useAppStore } from '@/store/useAppStore';
 
 import { useDraft } from '../../draft/useDraft';
 import { describeAppCounts } from '../../shared/appCounts';
-import { AppListGate } from '../../shared/AppListGate';
+import { AppListGuard } from '../../shared/AppListGuard';
 import { DraftAppList } from './DraftAppList';
 import { useAppListEdits } from './useAppListEdits';
 import { useDraftApps } from './useDraftApps';
@@ -23,7 +23,7 @@ export function AppsSection({ onAddApps }: { onAddApps: () => void }): ReactElem
   const { runRowAction, sortApps } = useAppListEdits();
 
   return (
-    <AppListGate isCompact>
+    <AppListGuard isCompact>
       {apps.length === 0 ? (
         <ScrollView contentContainerStyle={styles.emptyContent}>
           <SecondaryText variant="bodyLarge" style={styles.emptyText}>
@@ -55,7 +55,7 @@ export function AppsSection({ onAddApps }: { onAddApps: () => void }): ReactElem
           <DraftAppList apps={apps} onRowAction={runRowAction} />
         </>
       )}
-    </AppListGate>
+    </AppListGuard>
   );
 }
 

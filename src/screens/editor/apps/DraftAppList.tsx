@@ -13,7 +13,7 @@ import { OverflowDivider } from './OverflowDivider';
 import type { RunRowAction } from './useAppListEdits';
 import type { DraftApp } from './useDraftApps';
 
-/** Settles in about 220 ms; the library's default spring takes about 800 ms. */
+/** Stiffer than the library's default, because the next drag waits until this spring settles. */
 const DROP_SPRING = { damping: 40, stiffness: 600, mass: 0.5, energyThreshold: 1e-3 };
 
 /** Drags start only on the handles, which leaves the rest of a row to the swipe and the scroll. */

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipFace } from '@/components/controls/Chip';
+import { ChipContent } from '@/components/controls/Chip';
 import { WidgetView } from '@/components/widget/WidgetView';
 import { WALLPAPER_COLORS } from '@/constants/theme';
 import { RADIUS, SPACING } from '@/constants/tokens';
@@ -37,18 +37,18 @@ export function EditorPreview({ width, height }: EditorPreviewProps): ReactEleme
   const reduction = isCompact ? null : describeReduction(style, layout);
 
   const margin = isCompact ? SPACING.xs : SPACING.md;
-  const stageWidth = width - chipsWidth - SPACING.sm - 2 * margin;
-  const stageHeight = height - 2 * margin - (reduction ? REDUCTION_LINE_HEIGHT : 0);
-  const scale = Math.min(stageWidth / size.widthDp, stageHeight / size.heightDp, 1);
+  const availableWidth = width - chipsWidth - SPACING.sm - 2 * margin;
+  const availableHeight = height - 2 * margin - (reduction ? REDUCTION_LINE_HEIGHT : 0);
+  const scale = Math.min(availableWidth / size.widthDp, availableHeight / size.heightDp, 1);
 
   return (
     <View testID="editor-preview" style={[styles.panel, { width, height }]}>
       <Wallpaper width={width} height={height} />
-      <View style={styles.stage}>
+      <View style={styles.widgetArea}>
         <View
           role="img"
           aria-label={`Preview of ${name}`}
-          style={[styles.centered, { width: stageWidth, height: stageHeight }]}
+          style={[styles.centered, { width: availableWidth, height: availableHeight }]}
         >
           <View style={{ position: 'absolute', transform: [{ scale }] }}>
             <WidgetView
@@ -62,11 +62,11 @@ export function EditorPreview({ width, height }: EditorPreviewProps): ReactEleme
           </View>
         </View>
         {reduction && (
-          <ChipFace
+          <ChipContent
             label={reduction}
             maxFontScale={1.1}
             textColor={WALLPAPER_COLORS.onOverlay}
-            faceStyle={styles.reduction}
+            contentStyle={styles.reduction}
           />
         )}
       </View>
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     overflow: 'hidden',
   },
-  stage: { flex: 1, alignItems: 'center' },
+  widgetArea: { flex: 1, alignItems: 'center' },
   centered: { alignItems: 'center', justifyContent: 'center' },
   reduction: {
     minHeight: REDUCTION_LINE_HEIGHT - SPACING.sm,

@@ -45,8 +45,8 @@ export const PreviewSizeChips = memo(function PreviewSizeChips({
             label={previewSize.label}
             maxFontScale={1.1}
             textColor={isSelected ? WALLPAPER_COLORS.onSelected : WALLPAPER_COLORS.onOverlay}
-            faceStyle={{
-              ...styles.chipFace,
+            contentStyle={{
+              ...styles.chipContent,
               backgroundColor: isSelected ? WALLPAPER_COLORS.selected : WALLPAPER_COLORS.overlay,
             }}
             onPress={() => onChange(previewSize)}
@@ -60,5 +60,5 @@ export const PreviewSizeChips = memo(function PreviewSizeChips({
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
   caption: { width: '100%', textAlign: 'center', color: WALLPAPER_COLORS.onOverlay },
-  chipFace: { width: CHIP_WIDTH, minHeight: 32, paddingHorizontal: 0 },
+  chipContent: { width: CHIP_WIDTH, minHeight: 32, paddingHorizontal: 0 },
 });

@@ -7,14 +7,14 @@ import { Notice } from '@/components/layout/Notice';
 import { useServices } from '@/services/Services';
 import { useAppActions, useAppStore } from '@/store/useAppStore';
 
-interface AppListGateProps {
-  /** Leaves out the icon, where the gate has only part of a screen. */
+interface AppListGuardProps {
+  /** Leaves out the icon, where the guard has only part of a screen. */
   isCompact?: boolean;
   children: ReactNode;
 }
 
 /** Renders `children` once the installed apps are known, and explains an empty list. */
-export function AppListGate({ isCompact, children }: AppListGateProps): ReactNode {
+export function AppListGuard({ isCompact, children }: AppListGuardProps): ReactNode {
   const { openAppSettings } = useServices();
   const appListStatus = useAppStore((state) => state.appListStatus);
   const { refreshApps } = useAppActions();

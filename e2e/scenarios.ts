@@ -1,4 +1,4 @@
-// Each tour visits related screens and states, and calls `capture` with a name for each.
+// Each scenario visits related screens and states, and calls `captureScreen` with a name for each.
 
 const LONG_NAME = 'Everything I need for the winter holiday';
 
@@ -23,150 +23,150 @@ async function placeSampleFolders(preview, folderNames) {
   }
 }
 
-export const TOURS = {
-  async firstLaunch(preview, capture) {
-    await capture('folders-empty');
+export const SCENARIOS = {
+  async firstLaunch(preview, captureScreen) {
+    await captureScreen('folders-empty');
     await preview.openSection('Templates');
-    await capture('templates-empty');
+    await captureScreen('templates-empty');
     await preview.openSection('Folders');
     await preview.pressButtons('Suggest folders');
     await preview.getByRole('checkbox', 'Audio').click();
-    await capture('suggestions');
+    await captureScreen('suggestions');
     await preview.getByRole('checkbox', 'Audio').click();
     await preview.pressButtons(/^Create \d folders/, 'Create', /^Suggest folders/);
-    await capture('suggestions-empty');
+    await captureScreen('suggestions-empty');
     await preview.pressButtons(/^Pick from/);
-    await capture('picker-unassigned');
+    await captureScreen('picker-unassigned');
     await preview.pressButtons('Cancel');
-    await capture('editor-empty');
+    await captureScreen('editor-empty');
   },
 
-  async folders(preview, capture) {
+  async folders(preview, captureScreen) {
     await placeSampleFolders(preview, ['Work', 'Travel']);
-    await capture('folders');
+    await captureScreen('folders');
     await preview.pressButtons('Place Media on home screen');
-    await capture('resize-hint');
+    await captureScreen('resize-hint');
     await preview.pressButtons('Got it');
     await preview.longPressButton('Work');
-    await capture('folder-actions');
+    await captureScreen('folder-actions');
     await preview.pressButtons('Delete');
-    await capture('folder-delete');
+    await captureScreen('folder-delete');
     await preview.toggleControl('Writes fail');
     await preview.pressButtons('Delete');
-    await capture('folder-delete-failure');
+    await captureScreen('folder-delete-failure');
     await preview.pressButtons('Cancel');
     await preview.page.getByLabel('Pin requests').selectOption('unsupported');
     await preview.pressButtons('Place Money on home screen');
-    await capture('manual-pin');
+    await captureScreen('manual-pin');
   },
 
-  async editor(preview, capture) {
+  async editor(preview, captureScreen) {
     await preview.pressControl('Load sample folders');
     await preview.toggleControl('Docs is uninstalled');
-    await capture('folders-uninstalled-app');
+    await captureScreen('folders-uninstalled-app');
     await preview.pressButtons('Work');
-    await capture('editor-apps');
+    await captureScreen('editor-apps');
     await preview.openSection('Layout');
-    await capture('editor-layout');
+    await captureScreen('editor-layout');
     await preview.openSection('Look');
     await preview.getByRole('radio', 'Preview size: Small').click();
-    await capture('editor-look');
+    await captureScreen('editor-look');
     await preview.getByRole('switch', 'Search').click();
-    await capture('editor-look-end');
+    await captureScreen('editor-look-end');
     await preview.pressButtons('Back');
-    await capture('editor-discard');
+    await captureScreen('editor-discard');
     await preview.pressButtons('Keep editing');
     await preview.getByRole('textbox', 'Hex color').fill('#20');
     await preview.pressButtons('Save');
-    await capture('editor-invalid-color');
+    await captureScreen('editor-invalid-color');
   },
 
-  async appList(preview, capture) {
+  async appList(preview, captureScreen) {
     await preview.pressControl('Load sample folders');
     await preview.pressButtons('Work', 'Notes');
-    await capture('editor-row-actions');
+    await captureScreen('editor-row-actions');
     await preview.pressButtons('Remove');
-    await capture('editor-undo');
+    await captureScreen('editor-undo');
     await preview.pressButtons('Undo', 'Add apps');
     await preview.getByRole('checkbox', 'Bank').click();
-    await capture('picker');
+    await captureScreen('picker');
     await preview.getByRole('searchbox', 'Search apps').fill('zebra');
-    await capture('picker-no-results');
+    await captureScreen('picker-no-results');
     await preview.pressButtons(/^Done/);
     await preview.toggleControl('Writes fail');
     await preview.pressButtons('Save');
-    await capture('editor-write-failure');
+    await captureScreen('editor-write-failure');
   },
 
-  async limits(preview, capture) {
+  async limits(preview, captureScreen) {
     await preview.uploadText('Installed apps', createAppTable(300));
     await preview.pressButtons('Create', /^Rename/);
     await preview.getByRole('textbox', 'Name').fill(`${LONG_NAME}s`);
-    await capture('name-too-long');
+    await captureScreen('name-too-long');
     await preview.getByRole('textbox', 'Name').fill(LONG_NAME);
     await preview.pressButtons('Rename', 'Add apps', 'Select all');
-    await capture('picker-limit');
+    await captureScreen('picker-limit');
     await preview.pressButtons(/^Done/);
     await preview.openSection('Layout');
     await preview.getByRole('textbox', 'Columns').fill('9');
     await preview.getByRole('textbox', 'Rows').fill('9');
-    await capture('editor-9x9');
+    await captureScreen('editor-9x9');
     await preview.getByRole('radio', 'Preview size: Wide').click();
-    await capture('editor-9x9-wide');
+    await captureScreen('editor-9x9-wide');
     await preview.pressButtons('Place on home screen', 'Got it', 'Save');
-    await capture('folders-long-name');
+    await captureScreen('folders-long-name');
     await preview.pressControl('Home screen');
     await preview.pressButtons(/^\+\d+/);
-    await capture('open-folder-200');
+    await captureScreen('open-folder-200');
   },
 
-  async templates(preview, capture) {
+  async templates(preview, captureScreen) {
     await preview.pressControl('Load sample folders');
     await saveTemplate(preview, 'Media', 'Design only');
     await saveTemplate(preview, 'Work', 'Full');
     await preview.pressButtons('Create');
-    await capture('create-sheet');
+    await captureScreen('create-sheet');
     await preview.pressButtons(/^New folder/, 'More options');
-    await capture('editor-menu');
+    await captureScreen('editor-menu');
     await preview.pressButtons(/^Save as template/);
-    await capture('template-save');
+    await captureScreen('template-save');
     await preview.pressButtons('Cancel', 'More options', /^Apply a template/);
-    await capture('template-apply');
+    await captureScreen('template-apply');
     await preview.pressButtons(/^Media/, 'Save');
     await preview.openSection('Templates');
-    await capture('templates');
+    await captureScreen('templates');
     await preview.pressButtons('Media');
-    await capture('template-actions');
+    await captureScreen('template-actions');
     await preview.pressButtons('Apply look to folders…');
     await preview.getByRole('switch', 'Keep each folder’s color').click();
     await preview.getByRole('checkbox', 'Work').click();
-    await capture('restyle');
+    await captureScreen('restyle');
   },
 
-  async settings(preview, capture) {
+  async settings(preview, captureScreen) {
     await placeSampleFolders(preview, ['Work']);
     await preview.pressButtons('Settings', /^Export backup/);
     await preview.pressControl('Pick the last export');
-    await capture('settings');
+    await captureScreen('settings');
     await preview.pressButtons(/^Import backup/);
-    await capture('import-mode');
+    await captureScreen('import-mode');
     await preview.pressButtons('Cancel');
     await preview.uploadText('File that the picker returns', 'Shopping list');
     await preview.pressButtons(/^Import backup/);
-    await capture('import-invalid');
+    await captureScreen('import-invalid');
     await preview.pressButtons('OK');
     await preview.toggleControl('Sharing is unavailable');
     await preview.pressButtons(/^Export backup/);
-    await capture('export-path');
+    await captureScreen('export-path');
     await preview.pressButtons('Close', /^Privacy/);
-    await capture('privacy');
+    await captureScreen('privacy');
   },
 
-  async homeScreen(preview, capture) {
+  async homeScreen(preview, captureScreen) {
     await preview.pressControl('Add widget');
-    await capture('configuration-empty');
+    await captureScreen('configuration-empty');
     await preview.pressControl('Load sample folders');
-    await capture('configuration');
+    await captureScreen('configuration');
     await preview.pressButtons('Work');
     await preview.pressControl('Open Foldlet');
     await preview.pressButtons('Place Media on home screen', 'Got it', 'Travel');
@@ -178,72 +178,72 @@ export const TOURS = {
     await preview.getByRole('textbox', 'Rows').fill('1');
     await preview.getByRole('switch', 'Show labels').click();
     await preview.getByRole('switch', 'Show name').click();
-    await capture('editor-1x1');
+    await captureScreen('editor-1x1');
     await preview.pressButtons('Back', 'Discard', 'Place Money on home screen', 'Got it');
     await preview.pressControl('Home screen');
-    await capture('home-screen');
+    await captureScreen('home-screen');
     await preview.pressButtons('+5');
-    await capture('open-folder');
+    await captureScreen('open-folder');
     await preview.getByRole('searchbox', /^Search/).fill('zebra');
-    await capture('open-folder-no-results');
+    await captureScreen('open-folder-no-results');
     await preview.pressButtons('Close', '+4');
     await preview.toggleControl('Launches fail');
     await preview.pressButtons('Maps');
-    await capture('open-folder-fullscreen');
+    await captureScreen('open-folder-fullscreen');
   },
 
-  async keyboardSpace(preview, capture) {
+  async keyboardSpace(preview, captureScreen) {
     await placeSampleFolders(preview, ['Work']);
     await preview.setScreenSize('360×360');
     await preview.pressButtons('Work', /^Rename/);
-    await capture('keyboard-name');
+    await captureScreen('keyboard-name');
     await preview.pressButtons('Cancel', 'Add apps');
     await preview.getByRole('searchbox', 'Search apps').fill('b');
-    await capture('keyboard-picker');
+    await captureScreen('keyboard-picker');
     await preview.pressButtons('Cancel');
     await preview.openSection('Look');
     await preview.getByRole('textbox', 'Hex color').fill('#20');
-    await capture('keyboard-hex-color');
+    await captureScreen('keyboard-hex-color');
     await preview.pressControl('Home screen');
     await preview.pressButtons('+5');
     await preview.getByRole('searchbox', /^Search/).fill('ca');
-    await capture('keyboard-open-folder');
+    await captureScreen('keyboard-open-folder');
   },
 
-  async failures(preview, capture) {
+  async failures(preview, captureScreen) {
     await placeSampleFolders(preview, ['Work']);
     await preview.toggleControl('Empty app list');
-    await capture('folders-no-app-list');
+    await captureScreen('folders-no-app-list');
     await preview.pressButtons('Work');
-    await capture('editor-no-app-list');
+    await captureScreen('editor-no-app-list');
     await preview.pressButtons('Back');
     await preview.toggleControl('Empty app list');
     await preview.toggleControl('App list loads forever');
     await preview.pressControl('Restart app');
     await preview.pressButtons('Work');
-    await capture('editor-loading');
+    await captureScreen('editor-loading');
     await preview.pressControl('Corrupt storage');
-    await capture('storage-corrupt');
+    await captureScreen('storage-corrupt');
     await preview.pressControl('Newer storage');
-    await capture('storage-newer');
+    await captureScreen('storage-newer');
     await preview.toggleControl('Reads fail');
     await preview.pressControl('Restart app');
-    await capture('storage-read-failure');
+    await captureScreen('storage-read-failure');
   },
 
-  async conflicts(preview, capture) {
+  async conflicts(preview, captureScreen) {
     await placeSampleFolders(preview, ['Work']);
     await preview.pressButtons('Work');
     await preview.pressControl('Delete all folders');
-    await capture('editor-folder-deleted');
+    await captureScreen('editor-folder-deleted');
     await preview.pressButtons('Save');
     await preview.pressControl('Home screen');
     await preview.pressButtons('Folder deleted — tap to choose', 'Work', '+5');
     await preview.pressControl('Delete all folders');
-    await capture('open-folder-deleted');
+    await captureScreen('open-folder-deleted');
     await preview.pressButtons('Close');
-    await capture('home-screen-orphaned');
+    await captureScreen('home-screen-orphaned');
     await preview.pressControl('Link to an unknown folder');
-    await capture('folder-not-found');
+    await captureScreen('folder-not-found');
   },
 };

@@ -6,21 +6,21 @@ export const CONTROLS_ELEMENT_ID = 'controls';
 const FRAME_SIZES = ['412×915', '360×640', '320×568', '360×360', '800×360'] as const;
 
 const STYLE_SHEET = `
-  .workbench { display: flex; gap: 24px; padding: 16px; height: 100%; box-sizing: border-box;
+  .host-page { display: flex; gap: 24px; padding: 16px; height: 100%; box-sizing: border-box;
     overflow: auto; background: #26242b; color: #e6e1e6; font: 14px/1.5 Roboto, sans-serif; }
-  .workbench iframe { flex: none; border: 0; outline: 6px solid #000; }
-  .workbench aside { width: 280px; flex: none; }
-  .workbench fieldset { display: flex; flex-wrap: wrap; gap: 6px; min-width: 0; margin: 12px 0;
+  .host-page iframe { flex: none; border: 0; outline: 6px solid #000; }
+  .host-page aside { width: 280px; flex: none; }
+  .host-page fieldset { display: flex; flex-wrap: wrap; gap: 6px; min-width: 0; margin: 12px 0;
     border: 1px solid #49454e; border-radius: 8px; }
-  .workbench label { display: block; width: 100%; }
+  .host-page label { display: block; width: 100%; }
 `;
 
 /** The outer page: the phone's frame, and a panel that the phone fills with its controls. */
-export function Workbench(): ReactElement {
+export function HostPage(): ReactElement {
   const [frameSize, setFrameSize] = useState<string>(FRAME_SIZES[0]);
   const [width, height] = frameSize.split('×');
   return (
-    <div className="workbench">
+    <div className="host-page">
       <style>{STYLE_SHEET}</style>
       <iframe title="Phone" src="/" width={width} height={height} />
       <aside>

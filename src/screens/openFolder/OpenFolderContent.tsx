@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     paddingStart: SPACING.xl,
   },
-  title: { flex: 1, paddingVertical: SPACING.sm, fontWeight: '700' },
+  title: { flex: 1, marginVertical: SPACING.sm, fontWeight: '700' },
   body: { flexGrow: 1, flexShrink: 1, marginTop: SPACING.xs },
   noMatches: { padding: SPACING.xxl, textAlign: 'center' },
 });

@@ -76,7 +76,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
       <SnackbarHeightContext value={snackbar && !hasModal ? height + SPACING.sm : 0}>
         <RegisterLayerContext value={registerLayer}>
           <Portal.Host>
-            <View aria-hidden={hasModal} style={styles.content}>
+            {/* Never flattened, so that toggling aria-hidden does not reparent the screens. */}
+            <View collapsable={false} aria-hidden={hasModal} style={styles.content}>
               {children}
             </View>
           </Portal.Host>
